@@ -1,0 +1,4 @@
+export * from './account.ts';
+export * from './auth.ts';
+export * from './errors.ts';
+export * from './sync.ts';

@@ -1,0 +1,2 @@
+export * from './doseAmount.ts';
+export * from './products.ts';

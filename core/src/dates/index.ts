@@ -1,0 +1,3 @@
+export * from './formatDate.ts';
+export * from './instant.ts';
+export * from './localDate.ts';

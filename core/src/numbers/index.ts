@@ -1,0 +1,3 @@
+export * from './decimalText.ts';
+export * from './formatNumber.ts';
+export * from './parseDecimal.ts';
