@@ -1,1 +1,3 @@
-export {};
+export * from './birthYear.ts';
+export * from './profileDefaults.ts';
+export * from './profileLabels.ts';
