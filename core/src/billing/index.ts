@@ -1,1 +1,4 @@
-export {};
+export * from './entitlement.ts';
+export * from './plans.ts';
+export * from './referral.ts';
+export * from './requests.ts';

@@ -1,0 +1,15 @@
+import type { Product, ProductStore } from '../../src/products/ProductStore.ts';
+
+export function createMemoryProductStore(): ProductStore {
+  const productsByBarcode = new Map<string, Product>();
+
+  return {
+    async findProduct(barcode) {
+      return productsByBarcode.get(barcode) ?? null;
+    },
+
+    async saveProducts(products) {
+      for (const product of products) productsByBarcode.set(product.barcode, product);
+    },
+  };
+}

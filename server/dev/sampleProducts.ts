@@ -1,0 +1,3 @@
+import type { Product } from '../src/products/ProductStore.ts';
+
+export const SAMPLE_PRODUCTS: Product[] = [];

@@ -1,0 +1,50 @@
+import { z } from 'zod';
+
+export type Environment = Record<string, string | undefined>;
+
+/** Its message names variables and never holds their values, so it is safe to print. */
+export class ConfigError extends Error {}
+
+/** Parses `environment` with `schema`. A blank variable counts as missing. */
+export function parseEnvironment<Schema extends z.ZodType>(
+  schema: Schema,
+  environment: Environment,
+): z.output<Schema> {
+  const variables = Object.fromEntries(
+    Object.entries(environment).map(([name, value]) => [name, value?.trim() || undefined]),
+  );
+  const result = schema.safeParse(variables);
+  if (result.success) return result.data;
+
+  const lines = result.error.issues.map(({ path, message }) => {
+    const name = String(path[0]);
+    return variables[name] === undefined
+      ? `Missing environment variable ${name}`
+      : `Invalid environment variable ${name}: ${message}`;
+  });
+  throw new ConfigError(lines.join('\n'));
+}
+
+const proxyAddressSchema = z.union(
+  [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.enum(['loopback', 'linklocal', 'uniquelocal'])],
+  'expected comma-separated IP addresses, CIDR ranges, "loopback", "linklocal" or "uniquelocal"',
+);
+
+const configSchema = z.object({
+  DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'expected a postgres:// URL'),
+  SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'expected an smtp:// or smtps:// URL' }),
+  MAIL_FROM: z.string().includes('@', 'expected an email address'),
+  SERVER_SECRET: z.string().min(32, 'expected at least 32 characters'),
+  HOST: z.string().default('0.0.0.0'),
+  PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+  TRUST_PROXY: z
+    .string()
+    .transform((list) => list.split(/\s*,\s*/))
+    .pipe(z.array(proxyAddressSchema))
+    .default([]),
+  LOG_LEVEL: z.enum(['error', 'warn', 'info']).default('info'),
+});
+
+export function readConfig(environment: Environment): z.output<typeof configSchema> {
+  return parseEnvironment(configSchema, environment);
+}

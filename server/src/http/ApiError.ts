@@ -1,0 +1,24 @@
+interface ApiErrorOptions extends ErrorOptions {
+  headers?: Record<string, string>;
+}
+
+/** An error that becomes the response `{ code, message }`. The app shows `message` to the user. */
+export class ApiError extends Error {
+  readonly statusCode: number;
+  readonly code: string;
+  readonly headers: Record<string, string>;
+
+  constructor(statusCode: number, code: string, message: string, options: ApiErrorOptions = {}) {
+    super(message, options);
+    this.statusCode = statusCode;
+    this.code = code;
+    this.headers = options.headers ?? {};
+  }
+}
+
+/** The only 401, because the app signs out on that status. */
+export function createUnauthorizedError(): ApiError {
+  return new ApiError(401, 'unauthorized', 'Please sign in again.', {
+    headers: { 'www-authenticate': 'Bearer' },
+  });
+}

@@ -1,0 +1,27 @@
+import { PULL_PAGE_SIZE, type SyncRequest, type SyncResponse } from '@evenstep/core';
+import type { User } from '../account/UserStore.ts';
+import type { Dependencies } from '../Dependencies.ts';
+import { createUnauthorizedError } from '../http/ApiError.ts';
+import { pushChanges } from './pushChanges.ts';
+
+export async function syncChanges(
+  dependencies: Dependencies,
+  user: User,
+  request: SyncRequest,
+): Promise<SyncResponse> {
+  // A cursor above the counter means that the database was restored from a backup.
+  const cursor = request.cursor > user.latestVersion ? 0 : request.cursor;
+  const { results, commit } = await pushChanges(dependencies, user.id, request.changes);
+
+  // An up-to-date client lacks only what it has just pushed, which needs no query.
+  if (cursor === (commit?.previousVersion ?? user.latestVersion)) {
+    const { latestVersion } = commit ?? user;
+    return { results, changes: commit?.changes ?? [], cursor: latestVersion, latestVersion };
+  }
+
+  // A page is a range of versions, so its cost is independent of the size of the account.
+  const throughVersion = cursor + PULL_PAGE_SIZE;
+  const page = await dependencies.store.records.readPage(user.id, cursor, throughVersion);
+  if (!page) throw createUnauthorizedError();
+  return { results, ...page, cursor: Math.min(throughVersion, page.latestVersion) };
+}
