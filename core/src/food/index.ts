@@ -1,1 +1,2 @@
-export {};
+export * from './nutritionTargets.ts';
+export * from './nutritionTotals.ts';

@@ -1,1 +1,2 @@
-export {};
+export * from './symptomLabels.ts';
+export * from './symptomSummary.ts';
