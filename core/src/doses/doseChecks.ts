@@ -34,9 +34,14 @@ export function findConflictingDoseLog<Log extends TimedDoseLog>(input: {
   );
   if (sameDateLog) return sameDateLog;
 
-  const doseLogs = [...otherLogs, newLog];
-  const { unscheduledLogIds } = matchSlots({ schedules, doseLogs, today: fromEpochDay(day) });
-  if (!unscheduledLogIds.includes(newLog.id)) return null;
+  const listUnscheduledIds = (doseLogs: readonly TimedDoseLog[]): string[] =>
+    matchSlots({ schedules, doseLogs, today: fromEpochDay(day) }).unscheduledLogIds;
+  const previousIds = new Set(listUnscheduledIds(otherLogs));
+  const addedIds = listUnscheduledIds([...otherLogs, newLog]).filter((id) => !previousIds.has(id));
+  if (!addedIds.includes(newLog.id)) {
+    // A log on a scheduled date displaces an early log for that date: also a second dose.
+    return findLatestDoseLog(otherLogs.filter((log) => addedIds.includes(log.id)));
+  }
 
   const takenAtMs = Date.parse(newLog.takenAt);
   return findLatestDoseLog(otherLogs.filter((log) => Date.parse(log.takenAt) <= takenAtMs));
