@@ -4,11 +4,13 @@ import { getDeviceDate } from '@evenstep/core';
 import fastifyCors from '@fastify/cors';
 import type { AiClient } from '../src/ai/AiClient.ts';
 import { createAiClient } from '../src/ai/createAiClient.ts';
+import { configureAppleIdClient } from '../src/appleSignIn/configureAppleIdClient.ts';
 import { createApp } from '../src/createApp.ts';
 import { migrateDatabase } from '../src/db/migrateDatabase.ts';
 import { createPostgresStore } from '../src/db/postgresStore.ts';
 import type { Store } from '../src/db/Store.ts';
 import type { Dependencies } from '../src/Dependencies.ts';
+import { createDevPurchaseVerifier } from './devPurchaseVerifier.ts';
 import { createMemoryStore } from './memoryStore/memoryStore.ts';
 import { createSampleAccounts } from './sampleAccounts/index.ts';
 import { SAMPLE_PRODUCTS } from './sampleProducts.ts';
@@ -58,6 +60,11 @@ export async function startDevServer({
     store,
     mailer: { sendSignInCode: async (email, code) => onSignInCode(email, code) },
     aiClient,
+    appleIdClient: configureAppleIdClient(process.env, getNow),
+    purchaseVerifiers: {
+      apple: createDevPurchaseVerifier('apple', getNow),
+      google: createDevPurchaseVerifier('google', getNow),
+    },
     getNow,
     secret: randomUUID(),
     rateLimitMultiplier: RATE_LIMIT_MULTIPLIER,

@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import { z } from 'zod';
 
 export type Environment = Record<string, string | undefined>;
@@ -23,6 +24,31 @@ export function parseEnvironment<Schema extends z.ZodType>(
       : `Invalid environment variable ${name}: ${message}`;
   });
   throw new ConfigError(lines.join('\n'));
+}
+
+/** Parses the variables of an optional feature. Returns null when none of them is set. */
+export function parseVariableGroup<Schema extends z.ZodObject>(
+  schema: Schema,
+  environment: Environment,
+): z.output<Schema> | null {
+  const isConfigured = Object.keys(schema.shape).some((name) => environment[name]?.trim());
+  return isConfigured ? parseEnvironment(schema, environment) : null;
+}
+
+/** Returns the schema of a variable that holds a path. Its output is the file's parsed content. */
+export function createFileSchema<Content>(
+  parseContent: (bytes: Buffer) => Content,
+): z.ZodType<Content> {
+  return z.string().transform((path, context) => {
+    try {
+      return parseContent(readFileSync(path));
+    } catch (error) {
+      // A parser's message can quote the private key.
+      const { code, name } = error as NodeJS.ErrnoException;
+      context.addIssue(`cannot read or parse the file (${code ?? name})`);
+      return z.NEVER;
+    }
+  });
 }
 
 const proxyAddressSchema = z.union(

@@ -3,8 +3,10 @@ import Fastify, { type FastifyInstance, type FastifyRequest } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import { accountRoutes } from './account/accountRoutes.ts';
 import { aiRoutes } from './ai/aiRoutes.ts';
+import { appleSignInRoutes } from './appleSignIn/appleSignInRoutes.ts';
 import { authRoutes } from './auth/authRoutes.ts';
 import { authenticateRequest } from './auth/bearerTokens.ts';
+import { billingRoutes } from './billing/billingRoutes.ts';
 import { scheduleCleanup } from './db/scheduleCleanup.ts';
 import type { Dependencies } from './Dependencies.ts';
 import { healthRoutes } from './health/healthRoutes.ts';
@@ -14,6 +16,7 @@ import { logSerializers } from './http/logSerializers.ts';
 import { productRoutes } from './products/productRoutes.ts';
 import { registerRequestLimit } from './rateLimits/requestLimit.ts';
 import { recordRoutes } from './records/recordRoutes.ts';
+import { referralRoutes } from './referral/referralRoutes.ts';
 
 const MAX_BODY_BYTES = 1024 * 1024;
 const REQUEST_TIMEOUT_MS = 60_000;
@@ -21,8 +24,11 @@ const REQUEST_TIMEOUT_MS = 60_000;
 const ROUTE_PLUGINS = [
   healthRoutes,
   authRoutes,
+  appleSignInRoutes,
   accountRoutes,
   recordRoutes,
+  billingRoutes,
+  referralRoutes,
   aiRoutes,
   productRoutes,
 ];

@@ -1,5 +1,7 @@
 import closeWithGrace from 'close-with-grace';
 import { createAiClient } from './ai/createAiClient.ts';
+import { configureAppleIdClient } from './appleSignIn/configureAppleIdClient.ts';
+import { createPurchaseVerifiers } from './billing/createPurchaseVerifiers.ts';
 import { ConfigError, readConfig, type Environment } from './config.ts';
 import { createApp } from './createApp.ts';
 import { migrateDatabase } from './db/migrateDatabase.ts';
@@ -7,6 +9,10 @@ import { createPostgresStore } from './db/postgresStore.ts';
 import { createSmtpMailer } from './mail/smtpMailer.ts';
 
 const SHUTDOWN_TIMEOUT_MS = 25_000;
+
+function getNow(): Date {
+  return new Date();
+}
 
 async function startServer(environment: Environment): Promise<void> {
   const config = readConfig(environment);
@@ -17,7 +23,9 @@ async function startServer(environment: Environment): Promise<void> {
     store,
     mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
     aiClient: createAiClient(environment),
-    getNow: () => new Date(),
+    appleIdClient: configureAppleIdClient(environment, getNow),
+    purchaseVerifiers: createPurchaseVerifiers(environment, getNow),
+    getNow,
     secret: config.SERVER_SECRET,
     rateLimitMultiplier: 1,
     trustedProxies: config.TRUST_PROXY,

@@ -33,6 +33,8 @@ export async function createTestApp(
       },
     },
     aiClient: null,
+    appleIdClient: null,
+    purchaseVerifiers: { apple: null, google: null },
     getNow: () => now,
     secret: randomUUID(),
     rateLimitMultiplier: 1,

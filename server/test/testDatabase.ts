@@ -19,6 +19,21 @@ export async function runQuery(databaseUrl: string, statement: string): Promise<
   }
 }
 
+/** Returns the rows of every application table, by table name in alphabetical order. */
+export async function readAllTables(
+  databaseUrl: string,
+): Promise<Record<string, QueryResultRow[]>> {
+  const tables = await runQuery(
+    databaseUrl,
+    `select tablename as name from pg_tables where schemaname = 'public' order by name`,
+  );
+  const columns = tables.map(
+    ({ name }) => `array(select to_json(${name}) from ${name}) as ${name}`,
+  );
+  const [rowsByTable = {}] = await runQuery(databaseUrl, `select ${columns.join(', ')}`);
+  return rowsByTable;
+}
+
 /** Creates an empty database with a random name on the server at TEST_DATABASE_URL. */
 export async function createTestDatabase(): Promise<TestDatabase> {
   const name = `evenstep_test_${randomBytes(8).toString('hex')}`;

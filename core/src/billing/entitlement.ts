@@ -3,7 +3,7 @@ import { MS_PER_DAY, type Instant } from '../dates/index.ts';
 import { REFERRAL_REWARD_DAYS } from './referral.ts';
 
 /** A trial or paid period that an app store granted. */
-export interface SubscriptionPeriod {
+interface SubscriptionPeriod {
   startsAt: Instant;
   expiresAt: Instant;
   /** When the store ended the period early, as after a refund. */
@@ -24,7 +24,7 @@ interface EntitlementInput {
   now: Date;
 }
 
-export function getSubscriptionPeriodEnd({ expiresAt, revokedAt }: SubscriptionPeriod): Instant {
+function getSubscriptionPeriodEnd({ expiresAt, revokedAt }: SubscriptionPeriod): Instant {
   return revokedAt !== null && revokedAt < expiresAt ? revokedAt : expiresAt;
 }
 

@@ -17,8 +17,12 @@ declare module 'fastify' {
   }
 }
 
+export function findBearerToken({ headers }: FastifyRequest): string | null {
+  return headers.authorization?.match(/^Bearer (\S+)$/i)?.[1] ?? null;
+}
+
 export function getBearerTokenHash(request: FastifyRequest): string {
-  const token = request.headers.authorization?.match(/^Bearer (\S+)$/i)?.[1];
+  const token = findBearerToken(request);
   if (!token) throw createUnauthorizedError();
   return hashToken(token);
 }

@@ -1,0 +1,81 @@
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import { z } from 'zod';
+import type { UserStore } from '../account/UserStore.ts';
+import type { Dependencies } from '../Dependencies.ts';
+import type { BillingRecordStore, StoredPeriod } from './BillingRecordStore.ts';
+import type { VerifiedPurchase } from './PurchaseVerifier.ts';
+
+// Deleting an account also deletes its refunds, so an older proof could hide one.
+const MAX_TRANSFER_PROOF_AGE_MINUTES = 60;
+
+async function findBuyerId(users: UserStore, billingId: unknown): Promise<string | null> {
+  const uuid = z.uuid().safeParse(billingId).data;
+  const user = uuid ? await users.findUser('billingId', uuid.toLowerCase()) : null;
+  return user?.id ?? null;
+}
+
+function mergePeriods(stored: StoredPeriod | undefined, reported: StoredPeriod): StoredPeriod {
+  if (!stored) return reported;
+  // A replayed proof or a late notification cannot undo a refund.
+  if (reported.reportedAt < stored.reportedAt) return stored;
+  return {
+    ...reported,
+    startsAt: stored.startsAt,
+    // Only a notification reports Apple's grace period, so a later proof must not shorten it.
+    expiresAt: stored.expiresAt > reported.expiresAt ? stored.expiresAt : reported.expiresAt,
+    revokedAt: reported.revokedAt === null ? null : (stored.revokedAt ?? reported.revokedAt),
+  };
+}
+
+async function revokeReplacedPurchase(
+  billing: BillingRecordStore,
+  { period, replacedPurchaseId }: VerifiedPurchase,
+): Promise<void> {
+  if (!replacedPurchaseId) return;
+  const replacedPeriods = await billing.listPurchasePeriods(
+    period.billingStore,
+    replacedPurchaseId,
+  );
+  for (const replaced of replacedPeriods) {
+    await billing.savePeriod({
+      ...replaced,
+      revokedAt: replaced.revokedAt ?? period.startsAt,
+      // Google can keep reporting a replaced token as active; this outdates those reports.
+      reportedAt: replaced.expiresAt,
+    });
+  }
+}
+
+/**
+ * Stores the purchase's period for its owner and returns the owner's id. A purchase with no owner,
+ * as after an account deletion, goes to `claimantId` if the proof is recent; otherwise nothing is
+ * stored and the result is null.
+ */
+export async function recordPurchase(
+  { store, getNow }: Dependencies,
+  purchase: VerifiedPurchase,
+  claimantId: string | null,
+): Promise<string | null> {
+  const { period } = purchase;
+  const isRecent =
+    differenceInMinutes(getNow(), period.reportedAt) < MAX_TRANSFER_PROOF_AGE_MINUTES;
+
+  const ownerId = await store.runTransaction(async ({ users, billing, acquireLock }) => {
+    await acquireLock(`purchase/${period.billingStore}/${period.purchaseId}`);
+    const periods = await billing.listPurchasePeriods(period.billingStore, period.purchaseId);
+    const storedPeriod = periods.find(({ periodId }) => periodId === period.periodId);
+    const userId =
+      storedPeriod?.userId ??
+      (await findBuyerId(users, purchase.billingId)) ??
+      periods.at(-1)?.userId ??
+      (isRecent ? claimantId : null);
+    if (userId === null) return null;
+
+    await billing.savePeriod(mergePeriods(storedPeriod, { ...period, userId }));
+    await revokeReplacedPurchase(billing, purchase);
+    return userId;
+  });
+
+  if (ownerId !== null) await purchase.acknowledgePurchase?.();
+  return ownerId;
+}
