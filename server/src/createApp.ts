@@ -11,6 +11,7 @@ import { scheduleCleanup } from './db/scheduleCleanup.ts';
 import type { Dependencies } from './Dependencies.ts';
 import { healthRoutes } from './health/healthRoutes.ts';
 import { ApiError } from './http/ApiError.ts';
+import { drainConnectionsOnClose } from './http/drainConnections.ts';
 import { handleError } from './http/handleError.ts';
 import { logSerializers } from './http/logSerializers.ts';
 import { productRoutes } from './products/productRoutes.ts';
@@ -72,8 +73,9 @@ export async function createApp(
   });
   app.addHook('onRequest', authenticateRequest);
   app.addHook('onRequest', ignoreEmptyBodyType);
+  drainConnectionsOnClose(app);
+  scheduleCleanup(app);
 
   for (const routes of ROUTE_PLUGINS) app.register(routes);
-  scheduleCleanup(app);
   return app;
 }

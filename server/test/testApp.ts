@@ -76,5 +76,10 @@ export async function createTestApp(
   return { app, dependencies, routes, codesByEmail, logLines, sendRequest, signIn, setNow };
 }
 
+/** Signs a new user in to an app of its own. */
+export async function createTestUser(store: Dependencies['store']) {
+  return (await createTestApp({ store })).signIn();
+}
+
 export type TestApp = Awaited<ReturnType<typeof createTestApp>>;
 export type TestUser = Awaited<ReturnType<TestApp['signIn']>>;

@@ -1,7 +1,7 @@
-import { afterAll } from 'vitest';
+import { afterAll, vi } from 'vitest';
 import { migrateDatabase } from '../src/db/migrateDatabase.ts';
 import { createPostgresStore } from '../src/db/postgresStore.ts';
-import { createTestDatabase } from './testDatabase.ts';
+import { createTestDatabase, runQuery } from './testDatabase.ts';
 
 /** Returns a store on a new PostgreSQL database, which is dropped after the file's tests. */
 export async function createTestStore() {
@@ -19,4 +19,10 @@ export async function createTestStore() {
 
   await migrateDatabase(database.url);
   return { store, databaseUrl: database.url };
+}
+
+/** Resolves when a statement on the database is blocked by a lock. */
+export async function waitForLockWaiter(databaseUrl: string) {
+  const statement = `select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
+  await vi.waitUntil(async () => (await runQuery(databaseUrl, statement)).length > 0, 20_000);
 }

@@ -2,14 +2,10 @@ import { toRecordChange, toRecordChanges } from '@evenstep/core';
 import { createDoseLog, createRecordsOfEveryType, createSymptom } from '@evenstep/core/test';
 import { describe, expect, it, vi } from 'vitest';
 import { sendSync } from '../../../test/syncRequests.ts';
-import { createTestApp, TEST_NOW } from '../../../test/testApp.ts';
+import { createTestUser, TEST_NOW } from '../../../test/testApp.ts';
 import { createTestStore } from '../../../test/testStore.ts';
 
 const { store } = await createTestStore();
-
-async function signIn() {
-  return (await createTestApp({ store })).signIn();
-}
 
 function createChanges(count: number) {
   return Array.from({ length: count }, (_, index) =>
@@ -21,7 +17,7 @@ function createChanges(count: number) {
 
 describe('POST /sync: pull', () => {
   it('returns nothing for a new account', async () => {
-    expect(await sendSync(await signIn())).toEqual({
+    expect(await sendSync(await createTestUser(store))).toEqual({
       results: [],
       changes: [],
       cursor: 0,
@@ -30,7 +26,7 @@ describe('POST /sync: pull', () => {
   });
 
   it('returns a record of every type exactly as it was pushed', async () => {
-    const user = await signIn();
+    const user = await createTestUser(store);
     const changes = toRecordChanges(createRecordsOfEveryType());
     await sendSync(user, changes);
 
@@ -41,7 +37,7 @@ describe('POST /sync: pull', () => {
   });
 
   it('returns a tombstone in place of a deleted record', async () => {
-    const user = await signIn();
+    const user = await createTestUser(store);
     const deletion = { type: 'doseLog', id: 'dose-1', updatedAt: TEST_NOW, fields: null };
     await sendSync(user, [toRecordChange('doseLog', createDoseLog({ id: 'dose-1' }))]);
     await sendSync(user, [deletion]);
@@ -50,7 +46,7 @@ describe('POST /sync: pull', () => {
   });
 
   it('pages through 600 changes in version order across tables', async () => {
-    const user = await signIn();
+    const user = await createTestUser(store);
     const changes = createChanges(600);
     for (const offset of [0, 200, 400]) await sendSync(user, changes.slice(offset, offset + 200));
 
@@ -63,7 +59,7 @@ describe('POST /sync: pull', () => {
   });
 
   it('returns another device’s change together with a push from a stale cursor', async () => {
-    const user = await signIn();
+    const user = await createTestUser(store);
     const changes = createChanges(3);
     const { cursor } = await sendSync(user, [changes[0]]);
     await sendSync(user, [changes[1]]);
@@ -72,7 +68,7 @@ describe('POST /sync: pull', () => {
   });
 
   it('reads no page for an up-to-date cursor', async () => {
-    const user = await signIn();
+    const user = await createTestUser(store);
     const changes = createChanges(2);
     await sendSync(user, [changes[0]]);
     using readPage = vi.spyOn(store.records, 'readPage');
@@ -86,7 +82,7 @@ describe('POST /sync: pull', () => {
   });
 
   it('restarts from 0 when the cursor is above the counter before the push', async () => {
-    const user = await signIn();
+    const user = await createTestUser(store);
     const changes = createChanges(6);
     await sendSync(user, changes.slice(0, 1));
 
