@@ -1,12 +1,12 @@
 import closeWithGrace from 'close-with-grace';
 import { startDevServer } from './startDevServer.ts';
 
-const { HOST, PORT, DATABASE_URL } = process.env;
+const databaseUrl = process.env.DATABASE_URL;
 
 const server = await startDevServer({
-  host: HOST || '0.0.0.0',
-  port: Number(PORT || 3000),
-  databaseUrl: DATABASE_URL,
+  host: process.env.HOST || '0.0.0.0',
+  port: Number(process.env.PORT || 3000),
+  databaseUrl,
   onSignInCode: (email, code) => console.log(`Sign-in code for ${email}: ${code}`),
   hasSampleAccounts: true,
 });
@@ -16,7 +16,7 @@ closeWithGrace(async ({ err }) => {
   await server.close();
 });
 
-const storage = DATABASE_URL ? 'PostgreSQL' : 'in memory; set DATABASE_URL to keep data';
+const storage = databaseUrl ? 'PostgreSQL' : 'in memory; set DATABASE_URL to keep data';
 const emailWidth = Math.max(...server.testLogins.map(({ email }) => email.length));
 const loginLines = server.testLogins.map(
   ({ email, description }) => `  ${email.padEnd(emailWidth)}  ${description}`,

@@ -81,5 +81,5 @@ export async function createTestUser(store: Dependencies['store']) {
   return (await createTestApp({ store })).signIn();
 }
 
-export type TestApp = Awaited<ReturnType<typeof createTestApp>>;
+type TestApp = Awaited<ReturnType<typeof createTestApp>>;
 export type TestUser = Awaited<ReturnType<TestApp['signIn']>>;

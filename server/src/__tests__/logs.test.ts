@@ -1,3 +1,4 @@
+import { connect } from 'node:net';
 import { createDoseLog } from '@evenstep/core/test';
 import { describe, expect, it } from 'vitest';
 import { formatStatus } from '../../test/responses.ts';
@@ -55,6 +56,21 @@ describe('logs', () => {
     expect(formatStatus(response)).toBe('500 internal_error');
     expect(formatLog(logLines)).toContain('"code":"23514"');
     expect(formatLog(logLines) + response.body).not.toMatch(/12\.345|dizzy|bedtime/);
+  });
+
+  it('hold no error when a client disconnects during an upload', async () => {
+    const { app, logLines } = await createTestApp({ store });
+    const { promise: statusCode, resolve } = Promise.withResolvers();
+    app.addHook('preParsing', async () => void socket.destroy());
+    app.addHook('onSend', async (_request, reply) => resolve(reply.statusCode));
+    await app.listen({ host: '127.0.0.1', port: 0 });
+
+    const socket = connect(app.server.address().port, '127.0.0.1');
+    socket.write('POST /auth/email/request HTTP/1.1\r\nHost: localhost\r\n');
+    socket.write('Content-Type: application/json\r\nContent-Length: 100\r\n\r\n{');
+
+    expect(await statusCode).toBe(400);
+    expect(formatLog(logLines)).not.toContain('Request failed');
   });
 
   it('hold no address from an SMTP refusal', async () => {

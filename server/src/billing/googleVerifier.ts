@@ -56,7 +56,12 @@ export function createGoogleVerifier({
 
   async function acknowledgePurchase(token: string, subscriptionId: string): Promise<void> {
     try {
-      await purchases.subscriptions.acknowledge({ packageName, subscriptionId, token });
+      await purchases.subscriptions.acknowledge({
+        packageName,
+        subscriptionId,
+        token,
+        requestBody: {},
+      });
     } catch (error) {
       throw createUnavailableError(error);
     }

@@ -3,7 +3,7 @@ import type { ChangeResult, RecordChange } from '@evenstep/core';
 import type { Dependencies } from '../Dependencies.ts';
 import { createUnauthorizedError } from '../http/ApiError.ts';
 import { formatRecordKey, type ChangePage, type VersionedChange } from './RecordStore.ts';
-import { getRequiredKeys, resolveChange } from './resolveChange.ts';
+import { getRequiredKeys, resolveChange, type Resolution } from './resolveChange.ts';
 import { validateChange } from './validateChange.ts';
 
 /** Every change of the account after `previousVersion`, at the time of the commit. */
@@ -25,6 +25,17 @@ interface IndexedChange {
 function sortMedicationsFirst(changes: IndexedChange[]): IndexedChange[] {
   const getRank = ({ change }: IndexedChange): number => (change.type === 'medication' ? 0 : 1);
   return changes.toSorted((first, second) => getRank(first) - getRank(second));
+}
+
+function toChangeResult(resolution: Resolution, input: unknown): ChangeResult {
+  if (resolution.status === 'rejected') return resolution;
+
+  const { status, storedChange } = resolution;
+  if (status === 'superseded') return { status, storedChange };
+  return {
+    status: 'applied',
+    storedChange: isDeepStrictEqual(storedChange, input) ? null : storedChange,
+  };
 }
 
 /** The only write path for records. Validates `inputs` and stores them in one transaction. */
@@ -71,18 +82,4 @@ export async function pushChanges(
     const changes = writes.map(({ change }) => change);
     return { results, commit: { changes, previousVersion, latestVersion } };
   });
-}
-
-function toChangeResult(
-  resolution: ReturnType<typeof resolveChange>,
-  input: unknown,
-): ChangeResult {
-  if (resolution.status === 'rejected') return resolution;
-
-  const { status, storedChange } = resolution;
-  if (status === 'superseded') return { status, storedChange };
-  return {
-    status: 'applied',
-    storedChange: isDeepStrictEqual(storedChange, input) ? null : storedChange,
-  };
 }

@@ -9,7 +9,7 @@ import {
 import { formatRecordKey, type RecordKey } from './RecordStore.ts';
 import type { Rejection } from './validateChange.ts';
 
-type Resolution =
+export type Resolution =
   Rejection | { status: 'accepted' | 'duplicate' | 'superseded'; storedChange: RecordChange };
 
 /** Stored changes by `formatRecordKey`. */
