@@ -143,6 +143,26 @@ describe.each([
     expect(await billing.listUserPeriods(userId)).toHaveLength(2);
   });
 
+  it('replaces a product with the same barcode', async () => {
+    const product = {
+      barcode: '00012345678905',
+      name: 'Skyr',
+      brand: null,
+      kcal: 63,
+      proteinG: 11,
+      carbsG: null,
+      fatG: 0.2,
+      unit: 'g',
+      servingSize: 150,
+    };
+    await store.products.saveProducts([{ ...product, kcal: 1 }]);
+
+    await store.products.saveProducts([product]);
+
+    expect(await store.products.findProduct('00012345678905')).toEqual(product);
+    expect(await store.products.findProduct('00000000000000')).toBeNull();
+  });
+
   it('deletes a user with the rows that the user owns', async () => {
     const credit = { userId, referralId: randomUUID(), role: 'referee', redeemedAt: NOW };
     await credentials.insertToken({ tokenHash: userId, userId, createdAt: NOW });
