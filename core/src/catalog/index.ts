@@ -1,2 +1,3 @@
 export * from './doseAmount.ts';
 export * from './products.ts';
+export * from './disclaimer.ts';

@@ -9,6 +9,7 @@ const DATE_PATTERNS = {
   monthDay: 'MMM d',
   monthDayYear: 'MMM d, yyyy',
   shortWeekday: 'EEE, MMM d',
+  shortWeekdayYear: 'EEE, MMM d, yyyy',
   longWeekday: 'EEEE, MMMM d',
 } as const;
 

@@ -1,3 +1,4 @@
 export * from './formatDate.ts';
 export * from './instant.ts';
 export * from './localDate.ts';
+export * from './recordTime.ts';

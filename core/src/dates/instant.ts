@@ -15,7 +15,7 @@ export type LocalTime = string;
 
 export const MAX_UTC_OFFSET_MINUTES = 14 * 60;
 
-const MS_PER_MINUTE = 60_000;
+export const MS_PER_MINUTE = 60_000;
 
 function getWallClockMs(instant: Instant, utcOffsetMinutes: number): number {
   return Date.parse(instant) + utcOffsetMinutes * MS_PER_MINUTE;

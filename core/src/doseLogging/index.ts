@@ -1,0 +1,3 @@
+export * from './doseHistory.ts';
+export * from './nextDose.ts';
+export * from './treatment.ts';
