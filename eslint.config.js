@@ -36,6 +36,7 @@ const SUBPATH_MESSAGE = 'Import by subpath; the package root adds every module t
 export default defineConfig([
   globalIgnores(['**/output', '**/.expo', '**/migrations', 'mobile/android', 'mobile/ios']),
   expoConfig,
+  { files: ['**/*.cjs'], languageOptions: { globals: { __dirname: 'readonly' } } },
   {
     files: ['**/*.{ts,tsx}'],
     extends: [typescriptConfigs.strict],
