@@ -1,0 +1,5 @@
+import type { AppleSignIn } from './AppleSignIn.ts';
+
+export function createNativeAppleSignIn(): AppleSignIn {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { BarcodeScanner } from './BarcodeScanner.ts';
+
+export function createNativeBarcodeScanner(): BarcodeScanner {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { Billing } from './Billing.ts';
+
+export function createNativeBilling(): Billing {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { HealthStore } from './HealthStore.ts';
+
+export function createNativeHealthStore(): HealthStore {
+  return {};
+}

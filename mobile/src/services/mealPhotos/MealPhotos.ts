@@ -1,0 +1,3 @@
+export interface MealPhotos {
+  deleteAccountPhotos(accountId: string): Promise<void>;
+}

@@ -1,0 +1,5 @@
+import type { MealPhotos } from './MealPhotos.ts';
+
+export function createNativeMealPhotos(): MealPhotos {
+  return { deleteAccountPhotos: async () => {} };
+}

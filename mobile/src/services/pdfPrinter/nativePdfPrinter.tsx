@@ -1,0 +1,5 @@
+import type { PdfPrinter } from './PdfPrinter.ts';
+
+export function createNativePdfPrinter(): PdfPrinter {
+  return {};
+}

@@ -1,0 +1,6 @@
+import { defineSetting } from '../db/settings.ts';
+
+/** The account version that this phone has pulled up to. It commits with the pulled rows. */
+export const syncCursorSetting = defineSetting('syncCursor', 0);
+
+export const firstPullSetting = defineSetting('hasCompletedFirstPull', false);
