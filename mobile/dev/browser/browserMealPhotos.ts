@@ -1,0 +1,5 @@
+import type { MealPhotos } from '../../src/services/mealPhotos/MealPhotos.ts';
+
+export function createBrowserMealPhotos(): MealPhotos {
+  return { deleteAccountPhotos: async () => {} };
+}

@@ -1,0 +1,17 @@
+import { registerRootComponent } from 'expo';
+import Constants from 'expo-constants';
+import { App } from './src/App.tsx';
+import { createNativeBilling } from './src/services/billing/nativeBilling.ts';
+import { createNativeCrashReporter } from './src/services/crashReporter/nativeCrashReporter.ts';
+import { createExpoServices } from './src/services/createExpoServices.ts';
+import { createNativeHealthStore } from './src/services/healthStore/nativeHealthStore';
+import type { Services } from './src/services/Services.ts';
+
+const services: Services = {
+  crashReporter: createNativeCrashReporter(),
+  billing: createNativeBilling(),
+  healthStore: createNativeHealthStore(),
+  ...createExpoServices(Constants.expoConfig?.extra?.apiUrl),
+};
+
+registerRootComponent(() => <App services={services} />);

@@ -1,0 +1,1 @@
+export { DoseSheet as default } from '../../../../features/doses/DoseSheet.tsx';

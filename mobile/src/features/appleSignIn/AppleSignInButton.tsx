@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+
+export function AppleSignInButton(): ReactNode {
+  return null;
+}

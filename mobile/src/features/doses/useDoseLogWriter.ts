@@ -1,0 +1,49 @@
+import {
+  findConflictingDoseLog,
+  formatDose,
+  toSaveWrite,
+  type DoseLog,
+  type RecordWrite,
+} from '@evenstep/core';
+import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+import { AccessibilityInfo } from 'react-native';
+import { doseLoggingQuery } from '../../db/treatment.ts';
+import { useDialogs } from '../../services/dialogs/useDialogs.ts';
+import { useServices } from '../../services/ServicesContext.ts';
+import { useSession, useWriteRecords } from '../session/index.ts';
+import { useTimeFormat } from '../time/index.ts';
+
+export type UnsavedDoseLog = Omit<DoseLog, 'updatedAt'>;
+
+interface DoseLogWriter {
+  /** Asks "Log another dose?" when `log` repeats a logged one. */
+  confirmRepeatedDose(log: UnsavedDoseLog): Promise<boolean>;
+  saveDoseLog(log: UnsavedDoseLog, additionalWrites?: RecordWrite[]): boolean;
+}
+
+/** The steps that one-tap logging and the dose sheet share. */
+export function useDoseLogWriter(): DoseLogWriter {
+  const { database } = useSession();
+  const { crashReporter } = useServices();
+  const dialogs = useDialogs();
+  const writeRecords = useWriteRecords();
+  const { formatDayAndTime } = useTimeFormat();
+
+  return {
+    async confirmRepeatedDose(newLog) {
+      const lastLog = findConflictingDoseLog({ ...doseLoggingQuery.loadResult(database), newLog });
+      if (!lastLog) return true;
+      return dialogs.confirmAction({
+        title: 'Log another dose?',
+        message: `You already logged ${formatDose(lastLog.amountMg)} (${formatDayAndTime(lastLog.takenAt, lastLog.utcOffsetMinutes)}).`,
+        confirmLabel: 'Log another',
+      });
+    },
+    saveDoseLog(log, additionalWrites = []) {
+      if (!writeRecords([toSaveWrite('doseLog', log), ...additionalWrites])) return false;
+      notificationAsync(NotificationFeedbackType.Success).catch(crashReporter.recordError);
+      AccessibilityInfo.announceForAccessibility(`Dose logged: ${formatDose(log.amountMg)}`);
+      return true;
+    },
+  };
+}

@@ -1,0 +1,5 @@
+import type { Billing } from '../../src/services/billing/Billing.ts';
+
+export function createFakeBilling(): Billing {
+  return {};
+}
