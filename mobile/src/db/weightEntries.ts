@@ -13,7 +13,12 @@ const IS_IN_RANGE = between(date, sql.placeholder('startDate'), sql.placeholder(
 const MANUAL_FIRST = desc(source);
 
 const getLatestStatement = cacheStatement((database) =>
-  database.select(RECORD_SELECTION).from(weightEntries).orderBy(desc(date), MANUAL_FIRST).prepare(),
+  database
+    .select(RECORD_SELECTION)
+    .from(weightEntries)
+    .orderBy(desc(date), MANUAL_FIRST)
+    .limit(1)
+    .prepare(),
 );
 
 const getRangeStatement = cacheStatement((database) =>
