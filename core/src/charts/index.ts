@@ -1,1 +1,4 @@
-export {};
+export { createMarkPath, DOSE_MARK_LABELS, type DoseMark, type DoseMarkKind } from './doseMarks.ts';
+export { estimateTextWidth, type ChartLabel, type Rectangle } from './labels.ts';
+export * from './stepChart.ts';
+export * from './timeAxis.ts';
