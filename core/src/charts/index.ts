@@ -1,3 +1,4 @@
+export * from './chartRange.ts';
 export { createMarkPath, DOSE_MARK_LABELS, type DoseMark, type DoseMarkKind } from './doseMarks.ts';
 export { estimateTextWidth, type ChartLabel, type Rectangle } from './labels.ts';
 export * from './stepChart.ts';
