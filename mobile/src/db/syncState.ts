@@ -106,6 +106,11 @@ export function updateSyncState(
       .run();
 }
 
+export function markEveryRecordPending(database: Database): void {
+  for (const table of [...Object.values(RECORD_TABLES), tombstones])
+    database.update(table).set({ isPending: true }).run();
+}
+
 const getUnsyncedStatements = cacheStatement((database) => ({
   records: RECORD_TYPES.map((type) => ({
     type,

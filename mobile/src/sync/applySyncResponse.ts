@@ -2,6 +2,7 @@ import type { ChangeResult, RecordChange, SyncResponse } from '@evenstep/core';
 import type { DataSource } from '../db/query.ts';
 import {
   getRecordKey,
+  markEveryRecordPending,
   readSyncStates,
   storeChanges,
   updateSyncState,
@@ -64,6 +65,8 @@ export function applySyncResponse(
 ): DataSource[] {
   const completesFirstPull =
     response.cursor >= response.latestVersion && !firstPullSetting.loadResult(database);
+  // The counter only decreases when the server was restored from a backup, which lacks records.
+  const wasServerRestored = response.latestVersion < syncCursorSetting.loadResult(database);
 
   return database.transaction((transaction) => {
     const storedChanges = [
@@ -72,6 +75,7 @@ export function applySyncResponse(
     ];
     const changedTypes = new Set(storedChanges.map(({ type }) => type));
 
+    if (wasServerRestored) markEveryRecordPending(transaction);
     syncCursorSetting.saveValue(transaction, response.cursor);
     if (!completesFirstPull) return [...changedTypes];
 
