@@ -1,4 +1,4 @@
-import type { Entitlement } from '../api/index.ts';
+import { isProActive, type Entitlement } from '../api/index.ts';
 import { MS_PER_DAY, type Instant } from '../dates/index.ts';
 import { REFERRAL_REWARD_DAYS } from './referral.ts';
 
@@ -77,4 +77,9 @@ export function calculateEntitlement({
     source: isReferral ? 'referral' : storeSource,
     expiresAt: new Date(expiryMs).toISOString(),
   };
+}
+
+/** True during a store's trial or paid period, and false while only referral days grant Pro. */
+export function hasStoreSubscription(entitlement: Entitlement, now: Date): boolean {
+  return isProActive(entitlement, now) && entitlement.source !== 'referral';
 }

@@ -1,0 +1,63 @@
+import { hasStoreSubscription } from '@evenstep/core';
+import { router } from 'expo-router';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import type { ReactNode } from 'react';
+import { Linking } from 'react-native';
+import { AppText, Banner, Button, Caption, Card, CardHeader, Column } from '../../design/index.ts';
+import { useDialogs } from '../../services/dialogs/useDialogs.ts';
+import { useServices } from '../../services/ServicesContext.ts';
+import { useAsyncAction } from '../forms/index.ts';
+import { StackScreen } from '../navigation/index.ts';
+import { useAccount } from '../session/index.ts';
+import { describeEntitlement } from './entitlementText.ts';
+import { ProFeaturesCard } from './ProFeaturesCard.tsx';
+import { STORE_DETAILS } from './storeDetails.ts';
+import { usePurchaseActions } from './usePurchaseActions.ts';
+
+export function SubscriptionScreen(): ReactNode {
+  const { billing, getNow } = useServices();
+  const { entitlement } = useAccount();
+  const dialogs = useDialogs();
+  const store = STORE_DETAILS[billing.store];
+  const { title, status, detail } = describeEntitlement(entitlement, store.name, getNow());
+  const storeLink = useAsyncAction(() => Linking.openURL(store.subscriptionsUrl));
+  const { restorePurchases, runningAction, notice } = usePurchaseActions(() =>
+    dialogs.showMessage('Subscription restored', 'Pro is on for this account.'),
+  );
+
+  const footer = (
+    <>
+      {notice && <Banner {...notice} />}
+      <Banner tone="danger" message={storeLink.errorMessage} />
+      {hasStoreSubscription(entitlement, getNow()) ? (
+        <Button label="Manage subscription" onPress={storeLink.run} />
+      ) : (
+        <Button label="See plans" onPress={() => router.navigate('/paywall')} />
+      )}
+      <Button
+        variant="text"
+        label="Restore"
+        isBusy={runningAction !== null}
+        onPress={restorePurchases}
+      />
+    </>
+  );
+
+  return (
+    <StackScreen title="Subscription" footer={footer}>
+      <Card>
+        <CardHeader title={title} Icon={Sparkles} />
+        <Column gap="xs">
+          <AppText variant="bodyStrong">{status}</AppText>
+          <Caption>{detail}</Caption>
+        </Column>
+      </Card>
+      <Column>
+        <AppText role="heading" variant="heading">
+          What Pro includes
+        </AppText>
+        <ProFeaturesCard />
+      </Column>
+    </StackScreen>
+  );
+}
