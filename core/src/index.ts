@@ -1,4 +1,3 @@
-export * from './ai/index.ts';
 export * from './api/index.ts';
 export * from './billing/index.ts';
 export * from './catalog/index.ts';

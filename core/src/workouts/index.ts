@@ -1,1 +1,11 @@
-export {};
+export * from './beginnerRoutines.ts';
+export * from './exerciseCatalog.ts';
+export type { Exercise } from './exercises/Exercise.ts';
+export * from './exerciseTargets.ts';
+export * from './planDraft.ts';
+export * from './planProgress.ts';
+export * from './planRules.ts';
+export * from './progressiveOverload.ts';
+export { isSetDone, type SetTextFormat } from './setText.ts';
+export * from './workoutForm.ts';
+export * from './workoutLabels.ts';
