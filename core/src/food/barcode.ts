@@ -1,3 +1,5 @@
+import { z } from 'zod';
+
 export const BARCODE_TYPES = ['ean13', 'ean8', 'upc_a', 'upc_e'] as const;
 export type BarcodeType = (typeof BARCODE_TYPES)[number];
 
@@ -33,3 +35,22 @@ export function normalizeBarcode(text: string, type?: BarcodeType): string | nul
   const gtin = (isUpcE ? expandUpcE(digits) : digits).padStart(GTIN_LENGTH, '0');
   return hasValidCheckDigit(gtin) ? gtin : null;
 }
+
+/** Returns the GTINs that typed digits can mean: 8 digits from 0 can be UPC-E or EAN-8. */
+export function listBarcodeCandidates(text: string): string[] {
+  const types: BarcodeType[] = /^\s*0/.test(text.normalize('NFKC')) ? ['upc_e', 'ean8'] : ['ean8'];
+  return [...new Set(types.flatMap((type) => normalizeBarcode(text, type) ?? []))];
+}
+
+export const barcodeTextSchema = z
+  .object({
+    barcodeText: z
+      .string()
+      .trim()
+      .min(1, 'Enter the number under the barcode.')
+      .refine(
+        (text) => listBarcodeCandidates(text).length > 0,
+        'That isn’t a valid barcode. Check each digit, including the small ones at both ends.',
+      ),
+  })
+  .transform(({ barcodeText }) => ({ barcodes: listBarcodeCandidates(barcodeText) }));

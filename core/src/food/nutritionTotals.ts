@@ -1,9 +1,9 @@
-import { group, groups, sort, sum } from 'd3-array';
+import { group, groups, range, sort, sum } from 'd3-array';
 import { addDays, fromEpochDay, getLocalEpochDay, type LocalDate } from '../dates/index.ts';
 import { roundNumber } from '../numbers/index.ts';
 import type { FoodItem, Meal } from '../records/index.ts';
 
-const LOW_INTAKE_DAY_OFFSETS = [-1, -2, -3];
+export const LOW_INTAKE_DAY_COUNT = 3;
 const LOW_INTAKE_FRACTION = 0.6;
 
 export type Nutrients = Pick<FoodItem, 'kcal' | 'proteinG' | 'carbsG' | 'fatG'>;
@@ -18,7 +18,9 @@ export interface NutritionAverages extends Nutrients {
   dayCount: number;
 }
 
-function mapNutrients(getAmount: (nutrient: keyof Nutrients) => number): Nutrients {
+export function mapNutrients<Value>(
+  getAmount: (nutrient: keyof Nutrients) => Value,
+): Record<keyof Nutrients, Value> {
   return {
     kcal: getAmount('kcal'),
     proteinG: getAmount('proteinG'),
@@ -68,7 +70,7 @@ export function isLowIntake(input: {
 }): boolean {
   if (input.proteinTargetG === null) return false;
   const thresholdG = roundNumber(input.proteinTargetG * LOW_INTAKE_FRACTION, 3);
-  return LOW_INTAKE_DAY_OFFSETS.map((offset) => addDays(input.today, offset)).every((date) =>
-    input.days.some((day) => day.date === date && day.proteinG < thresholdG),
-  );
+  return range(-LOW_INTAKE_DAY_COUNT, 0)
+    .map((offset) => addDays(input.today, offset))
+    .every((date) => input.days.some((day) => day.date === date && day.proteinG < thresholdG));
 }

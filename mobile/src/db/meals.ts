@@ -6,7 +6,7 @@ import {
   type FoodItem,
   type Meal,
 } from '@evenstep/core';
-import { between, eq, sql } from 'drizzle-orm';
+import { between, eq, isNotNull, sql } from 'drizzle-orm';
 import type { Database } from '../services/databaseFiles/DatabaseFiles.ts';
 import { cacheStatement } from './cacheStatement.ts';
 import { getRecordColumns } from './recordTables.ts';
@@ -45,4 +45,10 @@ export function listMealsInRange(
     meals: mealsInRange,
     foodItems: statements.foodItems.all(bounds).filter((item) => mealIds.has(item.mealId)),
   };
+}
+
+export function listMealPhotoPaths(database: Database): string[] {
+  const { photoPath } = meals;
+  const rows = database.select({ photoPath }).from(meals).where(isNotNull(photoPath)).all();
+  return rows.flatMap((row) => row.photoPath ?? []);
 }

@@ -1,0 +1,1 @@
+export { BarcodeMealScreen as default } from '../../../../features/food/barcode/BarcodeMealScreen.tsx';

@@ -1,0 +1,1 @@
+export { DescribeMealScreen as default } from '../../../../features/food/recognition/DescribeMealScreen.tsx';

@@ -1,0 +1,1 @@
+export { PhotoMealScreen as default } from '../../../../features/food/recognition/PhotoMealScreen.tsx';
