@@ -4,6 +4,7 @@ import { addShownMilestones } from './milestoneRecords.ts';
 import { addHealthDays, addSymptoms, addWeights } from './progressRecords.ts';
 import { listDays, SampleHistory } from './sampleHistory.ts';
 import { addDoseLogs, addMedication } from './treatmentRecords.ts';
+import { addWorkoutPlan } from './workoutRecords.ts';
 
 const TODAY_DAY = 175;
 
@@ -80,6 +81,7 @@ export function createProRecords(today: LocalDate): AccountRecords {
     hrvMethod: null,
     restingHr: null,
   });
+  addWorkoutPlan(history, { startDay: 152, workoutCount: 7 });
   addShownMilestones(history);
   return history.records;
 }

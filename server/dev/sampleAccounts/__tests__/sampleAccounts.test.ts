@@ -70,6 +70,7 @@ describe('pro@example.com', () => {
       { kind: 'first_dose', shown: true },
       { kind: 'streak_4', shown: true },
       { kind: 'loss_5pct', shown: true, achievedAt: '2026-10-10T00:00:00.000Z' },
+      { kind: 'first_workout', shown: true },
     ]);
   });
 });
