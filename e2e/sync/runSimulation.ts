@@ -29,7 +29,8 @@ export interface SimulationResult {
 interface SimulationOptions {
   seed: number;
   serverUrl: string;
-  token: string;
+  /** Signs in to the same account on each call. */
+  fetchToken: () => Promise<string>;
   /** The server reads the same clock. */
   clock: { nowMs: number };
 }
@@ -43,18 +44,19 @@ function readRecordsByKey({ database }: SimulatedPhone): RecordsByKey {
 export async function runSimulation({
   seed,
   serverUrl,
-  token,
+  fetchToken,
   clock,
 }: SimulationOptions): Promise<SimulationResult> {
   const network = createSimulatedNetwork(serverUrl);
-  const createPhone = (offsetMs: number): SimulatedPhone =>
+  const createPhone = async (offsetMs: number): Promise<SimulatedPhone> =>
     createSimulatedPhone({
       httpClient: network.httpClient,
-      token,
+      token: await fetchToken(),
       getNow: () => new Date(clock.nowMs + offsetMs),
     });
-  const phones = CLOCK_OFFSETS_MS.map(createPhone);
-  const newPhone = createPhone(0);
+  const phones: SimulatedPhone[] = [];
+  for (const offsetMs of CLOCK_OFFSETS_MS) phones.push(await createPhone(offsetMs));
+  const newPhone = await createPhone(0);
   const steps = await generateSteps(seed);
 
   for (const step of steps) {

@@ -5,7 +5,7 @@ import axios, {
   type InternalAxiosRequestConfig,
 } from 'axios';
 
-export const NETWORK_FAULTS = ['lose', 503, 429, 401] as const;
+export const NETWORK_FAULTS = ['lose', 'timeout', 503, 429, 401] as const;
 
 type NetworkFault = (typeof NETWORK_FAULTS)[number];
 
@@ -36,10 +36,15 @@ export function createSimulatedNetwork(serverUrl: string): SimulatedNetwork {
     httpClient: axios.create({ baseURL: serverUrl, adapter: holdRequest, proxy: false }),
     countExchanges: () => exchanges.length,
     async advanceExchange(index, fault) {
-      const exchange = exchanges[index % exchanges.length];
+      const exchange = exchanges.at(index % exchanges.length);
       if (!exchange) return;
       const { config, response } = exchange;
 
+      if (fault === 'timeout') {
+        // The phone stops waiting, but the request can still reach the server later.
+        exchange.reject(new AxiosError('Simulated timeout', AxiosError.ECONNABORTED, config));
+        return;
+      }
       if (fault) {
         const errorResponse =
           fault === 'lose'

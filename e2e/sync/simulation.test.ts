@@ -12,7 +12,7 @@ let database: TestDatabase;
 let server: DevServer;
 let lastCode: string;
 
-async function createAccountToken(email: string): Promise<string> {
+async function signInByEmail(email: string): Promise<string> {
   const httpClient = axios.create({ baseURL: server.url, proxy: false });
   await httpClient.post('/auth/email/request', { email });
   return (await httpClient.post('/auth/email/verify', { email, code: lastCode })).data.token;
@@ -40,8 +40,8 @@ test.beforeAll(async () => {
     onSignInCode: (_email, code) => (lastCode = code),
   });
   for (let seed = 0; seed < SEED_COUNT; seed++) {
-    const token = await createAccountToken(`seed-${seed}@example.com`);
-    results.push(await runSimulation({ seed, serverUrl: server.url, token, clock }));
+    const fetchToken = () => signInByEmail(`seed-${seed}@example.com`);
+    results.push(await runSimulation({ seed, serverUrl: server.url, fetchToken, clock }));
   }
 });
 

@@ -59,7 +59,8 @@ const step: fc.Arbitrary<SimulationStep> = fc.oneof(
     weight: 9,
     arbitrary: fc.record({
       action: fc.constant('advanceExchange'),
-      exchangeIndex: fc.nat(20),
+      // Index -1 is the newest exchange; favouring it makes the older ones arrive late.
+      exchangeIndex: fc.oneof(fc.constant(-1), fc.nat(20)),
       fault: fc.oneof(
         { weight: 3, arbitrary: fc.constant(null) },
         { weight: 1, arbitrary: fc.constantFrom(...NETWORK_FAULTS) },

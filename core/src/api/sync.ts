@@ -7,6 +7,8 @@ export const PULL_PAGE_SIZE = 500;
 /** `changes` are validated one at a time, so that an invalid change does not block the others. */
 export const syncRequestSchema = z.object({
   cursor: z.int().min(0),
+  /** Increases with each push of one bearer token. The server refuses a push that is out of order. */
+  pushNumber: z.int().positive().optional(),
   changes: z.array(z.unknown()).max(MAX_PUSH_CHANGE_COUNT),
 });
 export type SyncRequest = z.infer<typeof syncRequestSchema>;

@@ -12,7 +12,7 @@ import { formatErrorMessage } from '../services/network/ApiError.ts';
 import { applyPushResults, applySyncResponse } from './applySyncResponse.ts';
 import { isRequestRejected } from './retry.ts';
 import type { SyncQueue } from './syncQueue.ts';
-import { syncCursorSetting } from './syncSettings.ts';
+import { pushNumberSetting, syncCursorSetting } from './syncSettings.ts';
 
 export interface ExchangeContext {
   database: Database;
@@ -33,11 +33,18 @@ function queueNextBatch({ database, queue }: ExchangeContext): RecordChange[] {
   return changes;
 }
 
+function allocatePushNumber(database: Database): number {
+  const pushNumber = pushNumberSetting.loadResult(database) + 1;
+  pushNumberSetting.saveValue(database, pushNumber);
+  return pushNumber;
+}
+
 async function sendBatch(
   { database, api, signal }: ExchangeContext,
   changes: RecordChange[],
 ): Promise<SyncResponse> {
-  const body = { cursor: syncCursorSetting.loadResult(database), changes };
+  const pushNumber = changes.length > 0 ? allocatePushNumber(database) : undefined;
+  const body = { cursor: syncCursorSetting.loadResult(database), pushNumber, changes };
   try {
     return await api.sendRequest({
       method: 'POST',

@@ -4,3 +4,6 @@ import { defineSetting } from '../db/settings.ts';
 export const syncCursorSetting = defineSetting('syncCursor', 0);
 
 export const firstPullSetting = defineSetting('hasCompletedFirstPull', false);
+
+/** The number of the last push that was sent, whether or not it arrived. */
+export const pushNumberSetting = defineSetting('pushNumber', 0);

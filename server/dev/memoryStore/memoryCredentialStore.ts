@@ -14,6 +14,13 @@ export function createMemoryCredentialStore(tables: MemoryTables): CredentialSto
       return token && users.findRow(token.userId);
     },
 
+    async advancePushNumber(tokenHash, pushNumber) {
+      const token = tokens.findRow(tokenHash);
+      if (!token || token.lastPushNumber >= pushNumber) return false;
+      tokens.saveRow(tokenHash, { ...token, lastPushNumber: pushNumber });
+      return true;
+    },
+
     async deleteToken(tokenHash) {
       tokens.deleteRow(tokenHash);
     },

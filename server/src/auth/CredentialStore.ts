@@ -9,6 +9,8 @@ export type Nonce = typeof nonceTable.$inferSelect;
 export interface CredentialStore {
   insertToken(token: BearerToken): Promise<void>;
   findTokenOwner(tokenHash: string): Promise<User | null>;
+  /** Atomically stores `pushNumber` if it exceeds the token's last one, and returns whether it did. */
+  advancePushNumber(tokenHash: string, pushNumber: number): Promise<boolean>;
   deleteToken(tokenHash: string): Promise<void>;
 
   /** Replaces the code with the same `emailHash`. */

@@ -42,6 +42,7 @@ export async function signInUser(dependencies: Dependencies, user: User): Promis
     tokenHash: hashToken(token),
     userId: user.id,
     createdAt: dependencies.getNow().toISOString(),
+    lastPushNumber: 0,
   });
   return { token, account: await getAccount(dependencies, user) };
 }

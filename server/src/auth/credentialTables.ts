@@ -1,10 +1,15 @@
-import { index, integer, pgTable, text } from 'drizzle-orm/pg-core';
+import { bigint, index, integer, pgTable, text } from 'drizzle-orm/pg-core';
 import { ownerColumns } from '../account/userTable.ts';
 import { instant } from '../db/columns.ts';
 
 export const bearerTokenTable = pgTable(
   'bearer_tokens',
-  { tokenHash: text().primaryKey(), ...ownerColumns, createdAt: instant().notNull() },
+  {
+    tokenHash: text().primaryKey(),
+    ...ownerColumns,
+    createdAt: instant().notNull(),
+    lastPushNumber: bigint({ mode: 'number' }).notNull(),
+  },
   (table) => [index().on(table.userId)],
 );
 

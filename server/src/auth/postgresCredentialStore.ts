@@ -1,4 +1,4 @@
-import { and, eq, getTableColumns, lte, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, lt, lte, sql } from 'drizzle-orm';
 import { userTable } from '../account/userTable.ts';
 import type { Database } from '../db/database.ts';
 import type { CredentialStore } from './CredentialStore.ts';
@@ -17,6 +17,20 @@ export function createPostgresCredentialStore(database: Database): CredentialSto
         .innerJoin(userTable, eq(userTable.id, bearerTokenTable.userId))
         .where(eq(bearerTokenTable.tokenHash, tokenHash));
       return user ?? null;
+    },
+
+    async advancePushNumber(tokenHash, pushNumber) {
+      const updatedTokens = await database
+        .update(bearerTokenTable)
+        .set({ lastPushNumber: pushNumber })
+        .where(
+          and(
+            eq(bearerTokenTable.tokenHash, tokenHash),
+            lt(bearerTokenTable.lastPushNumber, pushNumber),
+          ),
+        )
+        .returning({ tokenHash: bearerTokenTable.tokenHash });
+      return updatedTokens.length > 0;
     },
 
     async deleteToken(tokenHash) {

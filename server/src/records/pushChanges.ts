@@ -1,7 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { ChangeResult, RecordChange } from '@evenstep/core';
 import type { Dependencies } from '../Dependencies.ts';
-import { createUnauthorizedError } from '../http/ApiError.ts';
+import { ApiError, createUnauthorizedError } from '../http/ApiError.ts';
 import { formatRecordKey, type ChangePage, type VersionedChange } from './RecordStore.ts';
 import { getRequiredKeys, resolveChange, type Resolution } from './resolveChange.ts';
 import { validateChange } from './validateChange.ts';
@@ -43,6 +43,7 @@ export async function pushChanges(
   { store, getNow }: Dependencies,
   userId: string,
   inputs: unknown[],
+  order?: { tokenHash: string; pushNumber: number },
 ): Promise<PushOutcome> {
   const now = getNow().toISOString();
   const results: ChangeResult[] = [];
@@ -54,11 +55,16 @@ export async function pushChanges(
   }
   if (validChanges.length === 0) return { results, commit: null };
 
-  return store.runTransaction(async ({ users, records }) => {
+  return store.runTransaction(async ({ users, credentials, records }) => {
     // The increment locks the account first, so versions become visible in increasing order.
     const latestVersion = await users.incrementVersion(userId, validChanges.length);
     if (latestVersion === null) throw createUnauthorizedError();
     const previousVersion = latestVersion - validChanges.length;
+
+    // A stored `updatedAt` is clamped, so a delayed push from a fast clock would beat a later edit.
+    if (order && !(await credentials.advancePushNumber(order.tokenHash, order.pushNumber))) {
+      throw new ApiError(409, 'push_out_of_order', 'A newer sync has already finished.');
+    }
 
     const keys = validChanges.flatMap(({ change }) => getRequiredKeys(change));
     const storedChanges = new Map(

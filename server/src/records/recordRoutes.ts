@@ -7,6 +7,7 @@ import {
 } from '@evenstep/core';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
+import { getBearerTokenHash } from '../auth/bearerTokens.ts';
 import type { Dependencies } from '../Dependencies.ts';
 import { ApiError } from '../http/ApiError.ts';
 import { pushChanges } from './pushChanges.ts';
@@ -40,8 +41,8 @@ async function saveRecord(
 export const recordRoutes: FastifyPluginAsyncZod = async (app) => {
   const { dependencies } = app;
 
-  app.post('/sync', { schema: { body: syncRequestSchema } }, ({ user, body }) =>
-    syncChanges(dependencies, user, body),
+  app.post('/sync', { schema: { body: syncRequestSchema } }, (request) =>
+    syncChanges(dependencies, request.user, getBearerTokenHash(request), request.body),
   );
 
   app.post('/doses', { schema: { body: recordBodySchema } }, async ({ user, body }, reply) =>

@@ -7,11 +7,13 @@ import { pushChanges } from './pushChanges.ts';
 export async function syncChanges(
   dependencies: Dependencies,
   user: User,
+  tokenHash: string,
   request: SyncRequest,
 ): Promise<SyncResponse> {
   // A cursor above the counter means that the database was restored from a backup.
   const cursor = request.cursor > user.latestVersion ? 0 : request.cursor;
-  const { results, commit } = await pushChanges(dependencies, user.id, request.changes);
+  const order = request.pushNumber ? { tokenHash, pushNumber: request.pushNumber } : undefined;
+  const { results, commit } = await pushChanges(dependencies, user.id, request.changes, order);
 
   // An up-to-date client lacks only what it has just pushed, which needs no query.
   if (cursor === (commit?.previousVersion ?? user.latestVersion)) {

@@ -48,8 +48,20 @@ describe.each([
     expect(versions.sort()).toEqual([2, 4, 6]);
   });
 
+  it('advances a push number only to a higher value', async () => {
+    await credentials.insertToken({ tokenHash: userId, userId, createdAt: NOW, lastPushNumber: 0 });
+
+    expect(await credentials.advancePushNumber(userId, 2)).toBe(true);
+    expect(await credentials.advancePushNumber(userId, 1)).toBe(false);
+  });
+
   it('finds a token’s owner until the token is deleted', async () => {
-    await credentials.insertToken({ tokenHash: 'token', userId, createdAt: NOW });
+    await credentials.insertToken({
+      tokenHash: 'token',
+      userId,
+      createdAt: NOW,
+      lastPushNumber: 0,
+    });
     expect(await credentials.findTokenOwner('token')).toEqual(user);
 
     await credentials.deleteToken('token');
@@ -165,7 +177,7 @@ describe.each([
 
   it('deletes a user with the rows that the user owns', async () => {
     const credit = { userId, referralId: randomUUID(), role: 'referee', redeemedAt: NOW };
-    await credentials.insertToken({ tokenHash: userId, userId, createdAt: NOW });
+    await credentials.insertToken({ tokenHash: userId, userId, createdAt: NOW, lastPushNumber: 0 });
     await records.saveChanges(userId, [{ change: doseChange, version: 1 }]);
     await billing.savePeriod(createStoredPeriod({ userId }));
     await billing.insertReferralCredits([credit]);

@@ -37,7 +37,8 @@ CREATE TABLE "rate_limits" (
 CREATE TABLE "bearer_tokens" (
 	"token_hash" text PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
-	"created_at" timestamp (3) with time zone NOT NULL
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"last_push_number" bigint NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "nonces" (

@@ -122,3 +122,22 @@ describe('POST /sync: conflicts', () => {
     expect(await pullChanges()).toEqual([createEdit('09:09')]);
   });
 });
+
+describe('pushNumber', () => {
+  it('keeps a deletion when an earlier push from the same fast clock arrives late', async () => {
+    await user.sendRequest('POST', '/sync', {
+      cursor: 0,
+      pushNumber: 2,
+      changes: [createDeletion('18:01')],
+    });
+
+    const response = await user.sendRequest('POST', '/sync', {
+      cursor: 0,
+      pushNumber: 1,
+      changes: [createEdit('18:00')],
+    });
+
+    expect(response.json().code).toBe('push_out_of_order');
+    expect((await sendSync(user)).changes).toMatchObject([{ id: 'dose-1', fields: null }]);
+  });
+});
