@@ -21,11 +21,12 @@ function throwBillingError(error: { code?: unknown }): never {
 }
 
 export function createNativeBilling(): Billing {
+  const store = Platform.OS === 'ios' ? 'apple' : 'google';
   const getEntitlement: Billing['getEntitlement'] = () =>
     billingModule.listPurchases().catch(throwBillingError);
 
   return {
-    store: Platform.OS === 'ios' ? 'apple' : 'google',
+    store,
     getEntitlement,
 
     async getPlans() {
@@ -46,11 +47,13 @@ export function createNativeBilling(): Billing {
     },
 
     async restorePurchases() {
-      await billingModule.syncPurchases().catch(throwBillingError);
+      if (store === 'apple') await billingModule.syncPurchases().catch(throwBillingError);
       return getEntitlement();
     },
 
-    finishPurchase: ({ id }) => billingModule.finishPurchase(id),
+    async finishPurchase({ id }) {
+      if (store === 'apple') await billingModule.finishPurchase(id);
+    },
 
     addPurchaseListener(listener) {
       const subscription = billingModule.addListener('onPurchasesChanged', listener);
