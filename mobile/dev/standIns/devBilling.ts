@@ -40,7 +40,8 @@ export function createDevBilling({ dialogs, keyValueStore, getNow }: ExpoService
       return purchase;
     },
 
-    getEntitlement: readPurchases,
+    // Omits a finished purchase, so that each test login on the device can subscribe.
+    getEntitlement: async () => (await readPurchases()).filter(({ isFinished }) => !isFinished),
     restorePurchases: readPurchases,
     finishPurchase: (purchase) => savePurchase({ ...purchase, isFinished: true }),
     addPurchaseListener: () => () => {},

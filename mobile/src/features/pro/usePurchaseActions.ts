@@ -35,9 +35,17 @@ export function usePurchaseActions(onSubscribed: () => void): PurchaseActions {
     else setNotice(NO_SUBSCRIPTION_NOTICE);
   }
 
+  async function refreshAccount(): Promise<Account> {
+    // Unlike the App Store, Google Play would sell the second plan beside an active first one.
+    const purchases = billing.store === 'google' ? await billing.getEntitlement() : [];
+    return (
+      (await submitPurchases(purchases)) ?? requestAccount({ method: 'GET', path: '/account' })
+    );
+  }
+
   async function purchasePlan(plan: Plan): Promise<void> {
     // No charge while the server is unreachable, or after a purchase on another phone.
-    const account = await requestAccount({ method: 'GET', path: '/account' });
+    const account = await refreshAccount();
     if (hasStoreSubscription(account.entitlement, getNow())) return onSubscribed();
 
     const purchase = await billing.startTrial(plan, account.billingId);

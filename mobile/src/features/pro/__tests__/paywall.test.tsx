@@ -152,6 +152,17 @@ describe('purchase', () => {
     await waitFor(() => expect(app.billing.purchases).toMatchObject([{ isFinished: true }]));
   });
 
+  it('sends an unconfirmed Google Play purchase instead of buying a second plan', async () => {
+    const { billing, account } = await openPaywall({ store: 'google' });
+    await selectOption(/^Monthly/);
+    billing.addPurchase(account.billingId);
+
+    await pressButton('Start trial');
+
+    expect(await screen.findByRole('heading', { name: 'Pro trial' })).toBeVisible();
+    expect(billing.purchases).toHaveLength(1);
+  });
+
   it('does not navigate when the user left before the server confirmed the purchase', async () => {
     const { billing, account } = await openPaywall();
     const { promise, resolve } = Promise.withResolvers();
