@@ -2,7 +2,7 @@ import type { Plan } from '@evenstep/core';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import {
   AppText,
   Caption,
@@ -13,6 +13,8 @@ import {
   useColors,
 } from '../../design/index.ts';
 import { formatPlanPrice, PLAN_LABELS } from './planText.ts';
+
+const MIN_WIDTH = 130;
 
 interface PlanOptionProps {
   plan: Plan;
@@ -32,13 +34,15 @@ export function PlanOption({
   const savingText = savingPercent ? `, save ${savingPercent}%` : '';
   const Icon = isSelected ? CircleCheck : Circle;
   const borderColor = isSelected ? colors.primary : colors.border;
+  // Large text widens the options until the row wraps.
+  const flexBasis = MIN_WIDTH * useWindowDimensions().fontScale;
   return (
     <Touchable
       role="radio"
       label={`${name}, ${formatPlanPrice(plan)}${savingText}`}
       aria-checked={isSelected}
       onPress={onPress}
-      style={[styles.option, { backgroundColor: colors.surface, borderColor }]}
+      style={[styles.option, { backgroundColor: colors.surface, borderColor, flexBasis }]}
     >
       <Row justify="space-between">
         <AppText variant="bodyStrong">{name}</AppText>
@@ -51,10 +55,9 @@ export function PlanOption({
 }
 
 const styles = StyleSheet.create({
-  // With large text an option exceeds `minWidth`, and the row wraps.
   option: {
     flexGrow: 1,
-    minWidth: '48%',
+    flexShrink: 1,
     justifyContent: 'flex-start',
     padding: SPACING.sm + SPACING.xs,
     borderRadius: RADIUS.banner,
