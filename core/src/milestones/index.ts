@@ -1,1 +1,2 @@
-export {};
+export * from './milestoneLabels.ts';
+export * from './milestoneRules.ts';

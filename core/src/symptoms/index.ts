@@ -1,2 +1,3 @@
+export * from './symptomForm.ts';
 export * from './symptomLabels.ts';
 export * from './symptomSummary.ts';

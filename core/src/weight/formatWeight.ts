@@ -1,7 +1,7 @@
 import { formatNumber, formatSignedNumber, roundNumber } from '../numbers/index.ts';
 import type { UnitSystem } from '../records/index.ts';
 import { fromKilograms, toFeetAndInches, WEIGHT_UNITS } from './units.ts';
-import type { WeightLoss } from './weightProgress.ts';
+import type { WeightLoss, WeightProgress } from './weightProgress.ts';
 
 /** Returns `86.7`, for a layout that shows the unit separately. */
 export function formatWeightValue(weightKg: number, unitSystem: UnitSystem): string {
@@ -31,6 +31,16 @@ export function formatWeightLoss(
   if (roundNumber(fromKilograms(lossKg, unitSystem), 1) === 0) return 'No change';
   const amount = formatWeight(Math.abs(lossKg), unitSystem);
   return `${amount} ${lossKg > 0 ? 'lost' : 'gained'} (${formatNumber(Math.abs(lossPercent), 1)}%)`;
+}
+
+/** Returns the loss to date, `Your start weight` until a second weight exists, or null. */
+export function formatWeightProgress(
+  { baseline, latest, loss }: WeightProgress,
+  unitSystem: UnitSystem,
+): string | null {
+  if (!loss) return null;
+  const isBaseline = loss.lossKg === 0 && latest?.date === baseline?.date;
+  return isBaseline ? 'Your start weight' : formatWeightLoss(loss, unitSystem);
 }
 
 export function formatBmi(bmi: number): string {

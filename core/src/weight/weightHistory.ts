@@ -55,3 +55,7 @@ export function findWeightBaseline(input: {
   const entry = listDailyWeights(input.weightEntries).find(({ source }) => source === 'manual');
   return entry ? { weightKg: entry.weightKg, date: entry.date } : null;
 }
+
+export function isSinceBaseline(entry: DatedWeight, baseline: WeightBaseline): boolean {
+  return baseline.date === null || entry.date >= baseline.date;
+}

@@ -4,6 +4,7 @@ import type { Profile } from '../records/index.ts';
 import {
   findNearestWeight,
   findWeightBaseline,
+  isSinceBaseline,
   listDailyWeights,
   type DatedWeight,
   type WeightBaseline,
@@ -50,10 +51,6 @@ export function hasLostPercent(input: {
 }): boolean {
   const { baselineKg, weightKg, percent } = input;
   return getExcessGrams(baselineKg - weightKg, baselineKg, percent) > -ROUNDING_TOLERANCE_GRAMS;
-}
-
-function isSinceBaseline(entry: DatedWeight, baseline: WeightBaseline): boolean {
-  return baseline.date === null || entry.date >= baseline.date;
 }
 
 /** Returns the first date, not before the baseline's, with a loss of at least `percent`. */

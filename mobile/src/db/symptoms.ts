@@ -5,7 +5,7 @@ import {
   type DateRange,
   type Symptom,
 } from '@evenstep/core';
-import { between, sql } from 'drizzle-orm';
+import { between, desc, sql } from 'drizzle-orm';
 import type { Database } from '../services/databaseFiles/DatabaseFiles.ts';
 import { cacheStatement } from './cacheStatement.ts';
 import { getRecordColumns } from './recordTables.ts';
@@ -22,6 +22,20 @@ const getRangeStatement = cacheStatement((database) =>
     .orderBy(occurredAt)
     .prepare(),
 );
+
+const getLatestStatement = cacheStatement((database) =>
+  database
+    .select(RECORD_SELECTION)
+    .from(symptoms)
+    .orderBy(desc(occurredAt))
+    .limit(sql.placeholder('limit'))
+    .prepare(),
+);
+
+/** Returns the newest first. SQLite reads a negative `limit` as no limit. */
+export function listLatestSymptoms(database: Database, limit = -1): Symptom[] {
+  return getLatestStatement(database).all({ limit });
+}
 
 /** Returns the symptoms whose own local date is in `range`, oldest first. */
 export function listSymptomsInRange(database: Database, range: DateRange): Symptom[] {

@@ -1,11 +1,11 @@
-import type { DateRange, WeightEntry } from '@evenstep/core';
-import { between, desc, sql } from 'drizzle-orm';
+import type { DatedWeight, DateRange, LocalDate, WeightEntry, WeightSource } from '@evenstep/core';
+import { and, between, desc, eq, gte, ne, sql } from 'drizzle-orm';
 import type { Database } from '../services/databaseFiles/DatabaseFiles.ts';
 import { cacheStatement } from './cacheStatement.ts';
 import { getRecordColumns } from './recordTables.ts';
 import { weightEntries } from './schema/progress.ts';
 
-const { date, source } = weightEntries;
+const { date, weightKg, source } = weightEntries;
 const RECORD_SELECTION = getRecordColumns(weightEntries);
 const IS_IN_RANGE = between(date, sql.placeholder('startDate'), sql.placeholder('endDate'));
 
@@ -25,6 +25,25 @@ const getRangeStatement = cacheStatement((database) =>
   database.select(RECORD_SELECTION).from(weightEntries).where(IS_IN_RANGE).orderBy(date).prepare(),
 );
 
+const getFirstManualStatement = cacheStatement((database) =>
+  database
+    .select(RECORD_SELECTION)
+    .from(weightEntries)
+    .where(and(eq(source, 'manual'), ne(weightEntries.id, sql.placeholder('excludedId'))))
+    .orderBy(date)
+    .limit(1)
+    .prepare(),
+);
+
+const getDatedWeightsStatement = cacheStatement((database) =>
+  database
+    .select({ date, weightKg, source })
+    .from(weightEntries)
+    .where(gte(date, sql.placeholder('startDate')))
+    .orderBy(date)
+    .prepare(),
+);
+
 /** Returns the manual entry when the latest date has both sources. */
 export function findLatestWeightEntry(database: Database): WeightEntry | null {
   return getLatestStatement(database).get() ?? null;
@@ -33,4 +52,21 @@ export function findLatestWeightEntry(database: Database): WeightEntry | null {
 /** Returns the entries of both sources, oldest first; `listDailyWeights` keeps one a date. */
 export function listWeightEntriesInRange(database: Database, range: DateRange): WeightEntry[] {
   return getRangeStatement(database).all({ ...range });
+}
+
+export function findFirstManualWeightEntry(
+  database: Database,
+  excludedId = '',
+): WeightEntry | null {
+  return getFirstManualStatement(database).get({ excludedId }) ?? null;
+}
+
+/** Reads raw rows, because Drizzle's row mapping dominates the time for a long history. */
+export function listDatedWeightsSince(database: Database, startDate: LocalDate): DatedWeight[] {
+  const rows = getDatedWeightsStatement(database).values({ startDate }) as [
+    LocalDate,
+    number,
+    WeightSource,
+  ][];
+  return rows.map((row) => ({ date: row[0], weightKg: row[1], source: row[2] }));
 }

@@ -1,0 +1,1 @@
+export { SymptomSheet as default } from '../../../../features/symptoms/SymptomSheet.tsx';

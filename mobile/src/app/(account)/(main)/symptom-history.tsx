@@ -1,0 +1,1 @@
+export { SymptomHistoryScreen as default } from '../../../features/symptoms/SymptomHistoryScreen.tsx';
