@@ -1,3 +1,4 @@
+import { formatCount, formatNumber } from '../numbers/index.ts';
 import type { Symptom, SymptomType } from '../records/index.ts';
 
 export const SYMPTOM_TYPE_LABELS: Record<SymptomType, string> = {
@@ -30,4 +31,16 @@ export function getSymptomLabel({
   customText,
 }: Pick<Symptom, 'type' | 'customText'>): string {
   return type === 'other' && customText ? customText : SYMPTOM_TYPE_LABELS[type];
+}
+
+/** Returns `3 times, severity 2.7`, or `none` without entries. */
+export function formatSymptomFrequency({
+  entryCount,
+  meanSeverity,
+}: {
+  entryCount: number;
+  meanSeverity: number | null;
+}): string {
+  if (meanSeverity === null) return 'none';
+  return `${formatCount(entryCount, 'time')}, severity ${formatNumber(meanSeverity, 1)}`;
 }

@@ -32,6 +32,8 @@ export interface SymptomSummary {
   byDaysSinceDose: DaysSinceDoseBucket[];
 }
 
+type Bucketer = (symptoms: readonly SymptomEntry[]) => DaysSinceDoseBucket[];
+
 /** Returns the same key for labels that differ only in case or spacing. */
 export function getSymptomKey(symptom: Pick<Symptom, 'type' | 'customText'>): string {
   return getSymptomLabel(symptom).normalize('NFKC').replace(/\s+/g, ' ').toLowerCase();
@@ -46,9 +48,7 @@ function getSeverity(symptom: SymptomEntry): number {
 }
 
 /** Sorts `doseLogs` once and returns a function that buckets any list of symptoms. */
-function createBucketer(
-  doseLogs: SymptomHistory['doseLogs'],
-): (symptoms: readonly SymptomEntry[]) => DaysSinceDoseBucket[] {
+function createBucketer(doseLogs: SymptomHistory['doseLogs']): Bucketer {
   const doses = doseLogs
     .map((log) => ({
       takenAtMs: Date.parse(log.takenAt),
@@ -86,9 +86,7 @@ export function summarizeDaysSinceDose({
   return createBucketer(doseLogs)(symptoms);
 }
 
-/** Returns one summary for each symptom, the most frequent first. */
-export function summarizeSymptoms({ symptoms, doseLogs }: SymptomHistory): SymptomSummary[] {
-  const toBuckets = createBucketer(doseLogs);
+function listSummaries(symptoms: readonly SymptomEntry[], toBuckets: Bucketer): SymptomSummary[] {
   const summaries = groups(symptoms, getSymptomKey).map(([key, entries]) => ({
     key,
     // Code unit order prefers a capitalized spelling and does not depend on the input order.
@@ -104,4 +102,18 @@ export function summarizeSymptoms({ symptoms, doseLogs }: SymptomHistory): Sympt
     (summary) => -summary.entryCount,
     (summary) => summary.key,
   );
+}
+
+/** Returns one summary for each symptom, the most frequent first. */
+export function summarizeSymptoms({ symptoms, doseLogs }: SymptomHistory): SymptomSummary[] {
+  return listSummaries(symptoms, createBucketer(doseLogs));
+}
+
+/** Returns `summarizeSymptoms` and `summarizeDaysSinceDose` from one pass over `doseLogs`. */
+export function summarizeSymptomPatterns({ symptoms, doseLogs }: SymptomHistory): {
+  summaries: SymptomSummary[];
+  byDaysSinceDose: DaysSinceDoseBucket[];
+} {
+  const toBuckets = createBucketer(doseLogs);
+  return { summaries: listSummaries(symptoms, toBuckets), byDaysSinceDose: toBuckets(symptoms) };
 }

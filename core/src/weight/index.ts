@@ -4,5 +4,7 @@ export * from './units.ts';
 export * from './weightEntryForm.ts';
 export * from './weightGoal.ts';
 export * from './weightHistory.ts';
+export * from './weightPlot.ts';
 export * from './weightProgress.ts';
+export * from './weightSeries.ts';
 export * from './weightText.ts';

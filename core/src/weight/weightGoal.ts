@@ -34,7 +34,7 @@ export function findGoalDate(input: {
   return firstEntry?.date ?? null;
 }
 
-/** Returns `6.7 kg to go` or `reached`, or null unless the goal is below the baseline. */
+/** Returns `6.7 kg to go` or `Reached`, or null unless the goal is below the baseline. */
 export function formatGoalStatus(
   { baseline, latest }: WeightProgress,
   profile: GoalProfile,
@@ -42,7 +42,7 @@ export function formatGoalStatus(
   if (!baseline || !latest || profile.goalWeightKg === null) return null;
   if (isAtOrBelowGoal(baseline.weightKg, profile) || !isSinceBaseline(latest, baseline))
     return null;
-  if (isAtOrBelowGoal(latest.weightKg, profile)) return 'reached';
+  if (isAtOrBelowGoal(latest.weightKg, profile)) return 'Reached';
 
   const remainingKg = latest.weightKg - profile.goalWeightKg;
   return `${formatWeight(remainingKg, profile.unitSystem)} to go`;

@@ -1,5 +1,5 @@
 import type { DatedWeight, DateRange, LocalDate, WeightEntry, WeightSource } from '@evenstep/core';
-import { and, between, desc, eq, gte, ne, sql } from 'drizzle-orm';
+import { and, between, desc, eq, gte, min, ne, sql } from 'drizzle-orm';
 import type { Database } from '../services/databaseFiles/DatabaseFiles.ts';
 import { cacheStatement } from './cacheStatement.ts';
 import { getRecordColumns } from './recordTables.ts';
@@ -35,6 +35,13 @@ const getFirstManualStatement = cacheStatement((database) =>
     .prepare(),
 );
 
+const getFirstDateStatement = cacheStatement((database) =>
+  database
+    .select({ date: min(date) })
+    .from(weightEntries)
+    .prepare(),
+);
+
 const getDatedWeightsStatement = cacheStatement((database) =>
   database
     .select({ date, weightKg, source })
@@ -59,6 +66,10 @@ export function findFirstManualWeightEntry(
   excludedId = '',
 ): WeightEntry | null {
   return getFirstManualStatement(database).get({ excludedId }) ?? null;
+}
+
+export function findFirstWeightDate(database: Database): LocalDate | null {
+  return getFirstDateStatement(database).get()?.date ?? null;
 }
 
 /** Reads raw rows, because Drizzle's row mapping dominates the time for a long history. */

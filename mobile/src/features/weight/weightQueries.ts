@@ -1,13 +1,22 @@
 import {
+  getChartRange,
   getWeightEntryId,
+  getWeightSeries,
   listDailyWeights,
+  MIN_RECORD_DATE,
   summarizeWeightProgress,
+  type ChartRangePreset,
   type LocalDate,
 } from '@evenstep/core';
 import { getProfile } from '../../db/profiles.ts';
 import { defineQuery } from '../../db/query.ts';
 import { findRecord, listRecords } from '../../db/records.ts';
-import { findFirstManualWeightEntry, findLatestWeightEntry } from '../../db/weightEntries.ts';
+import {
+  findFirstManualWeightEntry,
+  findFirstWeightDate,
+  findLatestWeightEntry,
+  listDatedWeightsSince,
+} from '../../db/weightEntries.ts';
 
 /** Reads at most two entries: the latest, and the baseline when the profile has none. */
 export const weightProgressQuery = defineQuery(['profile', 'weightEntry'], (database) => {
@@ -18,6 +27,20 @@ export const weightProgressQuery = defineQuery(['profile', 'weightEntry'], (data
   ].filter((entry) => entry !== null);
   return summarizeWeightProgress({ profile, weightEntries });
 });
+
+export const weightSeriesQuery = defineQuery(
+  ['profile', 'weightEntry'],
+  (database, preset: ChartRangePreset, today: LocalDate) => {
+    const { startDate } = getChartRange({ preset, firstDate: MIN_RECORD_DATE, today });
+    return getWeightSeries({
+      profile: getProfile(database),
+      weightEntries: listDatedWeightsSince(database, startDate),
+      firstEntryDate: findFirstWeightDate(database),
+      preset,
+      today,
+    });
+  },
+);
 
 /** The progress as of `date` if `weightKg` were saved in place of the entry `editedId`. */
 export const weightPreviewQuery = defineQuery(
