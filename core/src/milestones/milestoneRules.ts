@@ -9,8 +9,8 @@ import {
 import {
   findGoalDate,
   findPercentLossDate,
-  findWeightBaseline,
   type DatedWeight,
+  type WeightBaseline,
 } from '../weight/index.ts';
 
 /** The date on which each kind was earned. A kind that is null or absent is not earned. */
@@ -27,15 +27,14 @@ export function findStreakMilestoneDates(history: DoseHistory): MilestoneDates {
 }
 
 export function findWeightMilestoneDates(input: {
-  profile: Pick<Profile, 'startWeightKg' | 'startWeightDate' | 'goalWeightKg' | 'unitSystem'>;
+  profile: Pick<Profile, 'goalWeightKg' | 'unitSystem'>;
+  baseline: WeightBaseline;
   weightEntries: readonly DatedWeight[];
 }): MilestoneDates {
-  const baseline = findWeightBaseline(input);
-  if (!baseline) return {};
   return {
-    loss_5pct: findPercentLossDate({ ...input, baseline, percent: 5 }),
-    loss_10pct: findPercentLossDate({ ...input, baseline, percent: 10 }),
-    goal_reached: findGoalDate({ ...input, baseline }),
+    loss_5pct: findPercentLossDate({ ...input, percent: 5 }),
+    loss_10pct: findPercentLossDate({ ...input, percent: 10 }),
+    goal_reached: findGoalDate(input),
   };
 }
 

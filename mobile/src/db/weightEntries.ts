@@ -42,6 +42,13 @@ const getFirstDateStatement = cacheStatement((database) =>
     .prepare(),
 );
 
+const getLowestWeightStatement = cacheStatement((database) =>
+  database
+    .select({ weightKg: min(weightKg) })
+    .from(weightEntries)
+    .prepare(),
+);
+
 const getDatedWeightsStatement = cacheStatement((database) =>
   database
     .select({ date, weightKg, source })
@@ -70,6 +77,10 @@ export function findFirstManualWeightEntry(
 
 export function findFirstWeightDate(database: Database): LocalDate | null {
   return getFirstDateStatement(database).get()?.date ?? null;
+}
+
+export function findLowestWeightKg(database: Database): number | null {
+  return getLowestWeightStatement(database).get()?.weightKg ?? null;
 }
 
 /** Reads raw rows, because Drizzle's row mapping dominates the time for a long history. */

@@ -1,5 +1,6 @@
 import {
   findStreakMilestoneDates,
+  findWeightBaseline,
   findWeightMilestoneDates,
   getMilestoneDate,
   listMilestonesToCelebrate,
@@ -15,13 +16,45 @@ import { getProfile } from '../../db/profiles.ts';
 import { defineQuery } from '../../db/query.ts';
 import { listRecords } from '../../db/records.ts';
 import { defineSetting } from '../../db/settings.ts';
-import { listDatedWeightsSince } from '../../db/weightEntries.ts';
+import {
+  findFirstManualWeightEntry,
+  findLowestWeightKg,
+  listDatedWeightsSince,
+} from '../../db/weightEntries.ts';
 import type { Database } from '../../services/databaseFiles/DatabaseFiles.ts';
 
 interface MilestoneCheck {
   kinds: MilestoneKind[];
   recordTypes: RecordType[];
-  findDates: (database: Database, today: LocalDate) => MilestoneDates;
+  findDates: (
+    database: Database,
+    today: LocalDate,
+    remainingKinds: MilestoneKind[],
+  ) => MilestoneDates;
+}
+
+/** Loads the history only when its lowest weight would earn one of `remainingKinds`. */
+function findWeightDates(
+  database: Database,
+  today: LocalDate,
+  remainingKinds: MilestoneKind[],
+): MilestoneDates {
+  const profile = getProfile(database);
+  const firstEntry = findFirstManualWeightEntry(database);
+  const baseline = findWeightBaseline({ profile, weightEntries: firstEntry ? [firstEntry] : [] });
+  const weightKg = findLowestWeightKg(database);
+  if (!baseline || weightKg === null) return {};
+
+  const lowestEntry = { weightKg, date: baseline.date ?? today, source: 'manual' } as const;
+  const possibleDates = findWeightMilestoneDates({
+    profile,
+    baseline,
+    weightEntries: [lowestEntry],
+  });
+  if (!remainingKinds.some((kind) => possibleDates[kind])) return {};
+
+  const weightEntries = listDatedWeightsSince(database, baseline.date ?? MIN_RECORD_DATE);
+  return findWeightMilestoneDates({ profile, baseline, weightEntries });
 }
 
 const MILESTONE_CHECKS: MilestoneCheck[] = [
@@ -43,11 +76,7 @@ const MILESTONE_CHECKS: MilestoneCheck[] = [
   {
     kinds: ['loss_5pct', 'loss_10pct', 'goal_reached'],
     recordTypes: ['weightEntry', 'profile'],
-    findDates: (database) =>
-      findWeightMilestoneDates({
-        profile: getProfile(database),
-        weightEntries: listDatedWeightsSince(database, MIN_RECORD_DATE),
-      }),
+    findDates: findWeightDates,
   },
   {
     kinds: ['first_workout'],
@@ -69,8 +98,9 @@ export function findMilestonesToCelebrate(
   const awardedKinds = new Set(milestones.map(({ kind }) => kind));
   const earnedDates: MilestoneDates = {};
   for (const { kinds, recordTypes, findDates } of MILESTONE_CHECKS) {
-    if (recordTypes.some(shouldCheckType) && kinds.some((kind) => !awardedKinds.has(kind)))
-      Object.assign(earnedDates, findDates(database, today));
+    const remainingKinds = kinds.filter((kind) => !awardedKinds.has(kind));
+    if (remainingKinds.length > 0 && recordTypes.some(shouldCheckType))
+      Object.assign(earnedDates, findDates(database, today, remainingKinds));
   }
   return listMilestonesToCelebrate({ milestones, earnedDates });
 }
