@@ -7,11 +7,13 @@ import { createExpoServices } from './src/services/createExpoServices.ts';
 import { createNativeHealthStore } from './src/services/healthStore/nativeHealthStore';
 import type { Services } from './src/services/Services.ts';
 
+const { apiUrl, hasFirebase } = Constants.expoConfig?.extra ?? {};
+
 const services: Services = {
-  crashReporter: createNativeCrashReporter(),
+  crashReporter: createNativeCrashReporter({ hasFirebase }),
   billing: createNativeBilling(),
   healthStore: createNativeHealthStore(),
-  ...createExpoServices(Constants.expoConfig?.extra?.apiUrl),
+  ...createExpoServices(apiUrl),
 };
 
 registerRootComponent(() => <App services={services} />);

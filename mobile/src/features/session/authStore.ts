@@ -5,6 +5,7 @@ import type { Credentials } from '../../services/credentialStore/CredentialStore
 import type { Database } from '../../services/databaseFiles/DatabaseFiles.ts';
 import type { Services } from '../../services/Services.ts';
 import { accountSetting, createAccountSession, type AccountSession } from './accountSession.ts';
+import { deletionRequestSetting, watchDeletionRequest } from './deletionRequest.ts';
 import { eraseLocalData } from './eraseLocalData.ts';
 
 export interface AuthState {
@@ -14,8 +15,11 @@ export interface AuthState {
   /** Opens the stored sign-in. It needs no connection. */
   restoreSession(): Promise<void>;
   startSession(response: SignInResponse): Promise<void>;
-  /** Signs out on this phone and erases the account's local data. */
-  eraseSession(): Promise<void>;
+  /**
+   * Signs out on this phone and erases the account's local data. After an `await`, pass
+   * `accountId`, because a 401 may have ended the session meanwhile.
+   */
+  eraseSession(accountId?: string): Promise<void>;
 }
 
 export function createAuthStore(services: Services): StoreApi<AuthState> {
@@ -42,9 +46,12 @@ export function createAuthStore(services: Services): StoreApi<AuthState> {
         database,
         onUnauthorized() {
           // A 401 for an earlier sign-in must not end the current one.
-          if (getState().session === session) void endSession('expired');
+          if (getState().session !== session) return;
+          if (deletionRequestSetting.loadResult(database)) void getState().eraseSession();
+          else void endSession('expired');
         },
       });
+      watchDeletionRequest(session);
       setState({ status: 'signedIn', session });
     }
 
@@ -77,10 +84,10 @@ export function createAuthStore(services: Services): StoreApi<AuthState> {
         await credentialStore.saveCredentials(credentials);
         activateSession(credentials, database);
       },
-      async eraseSession() {
+      async eraseSession(accountId = getState().session?.accountId) {
         const { session } = getState();
-        await endSession('signedOut');
-        if (session) await eraseLocalData(services, session.accountId);
+        if (!session || session.accountId === accountId) await endSession('signedOut');
+        if (accountId) await eraseLocalData(services, accountId);
       },
     };
   });
