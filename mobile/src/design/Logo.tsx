@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import Svg, { Circle, Path, Rect } from 'react-native-svg';
-import { LIGHT_COLORS } from './tokens.ts';
+import { DARK_COLORS, LIGHT_COLORS } from './tokens.ts';
 
 /** The mark of assets/icon.svg, inverted for the gradient header. */
 export function Logo({ size }: { size: number }): ReactNode {
@@ -8,14 +8,13 @@ export function Logo({ size }: { size: number }): ReactNode {
     <Svg aria-hidden width={size} height={size} viewBox="0 0 1024 1024">
       <Rect width={1024} height={1024} rx={280} fill={LIGHT_COLORS.surface} />
       <Path
-        d="M232 736h176V576h184V416h200"
+        d="M248 756h144q32 0 32-32V628q0-32 32-32h112q32 0 32-32v-96q0-32 32-32h144"
         fill="none"
         stroke={LIGHT_COLORS.primary}
-        strokeWidth={88}
+        strokeWidth={92}
         strokeLinecap="round"
-        strokeLinejoin="round"
       />
-      <Circle cx={700} cy={264} r={64} fill={LIGHT_COLORS.primary} />
+      <Circle cx={688} cy={276} r={72} fill={DARK_COLORS.primary} />
     </Svg>
   );
 }
