@@ -54,6 +54,7 @@ export function convertSetText(
   sourceFormat: SetTextFormat,
   format: SetTextFormat,
 ): SetText {
+  if (sourceFormat.unitSystem === format.unitSystem) return set;
   const weightKg = createSetWeightSchema(set, sourceFormat).safeParse(set.weightText);
   return weightKg.success ? toSetText(set.repsText, weightKg.data, format) : set;
 }

@@ -26,6 +26,12 @@ export interface WorkoutText {
   exercises: { plannedExerciseId: string; sets: SetText[] }[];
 }
 
+export interface WorkoutResult {
+  sessionDate: LocalDate;
+  /** Only the sets that are done. */
+  sets: RecordFields<'setLog'>[];
+}
+
 /** Returns one row for each planned set: its log in `editedLogs`, or else the target weight. */
 export function toWorkoutText(input: {
   sessionDate: LocalDate;
@@ -97,13 +103,12 @@ export function getDefaultReps(
   return Math.min(Math.max(lastSet?.reps ?? repMin, repMin), repMax);
 }
 
-/** The output holds the sets that are done. */
 export function createWorkoutTextSchema(options: {
   format: SetTextFormat;
   latestDate: LocalDate;
   /** The dates of the plan day's other workouts, whose set logs have the same ids. */
   occupiedDates: LocalDate[];
-}): z.ZodType<{ sets: RecordFields<'setLog'>[]; sessionDate: LocalDate }, WorkoutText> {
+}): z.ZodType<WorkoutResult, WorkoutText> {
   return z
     .object({
       sessionDate: localDateSchema

@@ -1,0 +1,1 @@
+export { GeneratePlanScreen as default } from '../../../../features/workouts/GeneratePlanScreen.tsx';

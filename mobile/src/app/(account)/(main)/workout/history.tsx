@@ -1,0 +1,1 @@
+export { WorkoutHistoryScreen as default } from '../../../../features/workouts/WorkoutHistoryScreen.tsx';
