@@ -1,1 +1,4 @@
+export * from './dailyMetrics.ts';
 export * from './healthAverages.ts';
+export * from './healthImport.ts';
+export type { SleepInterval } from './sleep.ts';

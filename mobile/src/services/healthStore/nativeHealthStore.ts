@@ -1,5 +1,0 @@
-import type { HealthStore } from './HealthStore.ts';
-
-export function createNativeHealthStore(): HealthStore {
-  return {};
-}
