@@ -1,1 +1,2 @@
-export {};
+export * from './planReminders.ts';
+export * from './reminderTime.ts';

@@ -1,0 +1,117 @@
+import {
+  addDays,
+  getDeviceDate,
+  toDeviceDateTime,
+  type Instant,
+  type LocalDate,
+} from '../dates/index.ts';
+import { findPrescription, type Treatment } from '../doseLogging/index.ts';
+import {
+  findScheduleInForce,
+  getNextDoseDate,
+  listScheduledDates,
+  matchDoseLogs,
+  type DoseHistory,
+  type TimedDoseLog,
+} from '../doses/index.ts';
+import type { DoseSchedule } from '../records/index.ts';
+
+/** iOS keeps 64 pending notifications and discards the rest without an error. */
+export const MAX_REMINDER_COUNT = 60;
+
+// The system discards or rejects a trigger whose time passes while it is being scheduled.
+const MIN_LEAD_TIME_MS = 5000;
+
+const REMINDER_TEXTS = {
+  dose: { title: 'Your dose is due today', body: 'Log it once you’ve taken it.' },
+  followUp: { title: 'Yesterday’s dose isn’t logged', body: 'Open Evenstep to check your log.' },
+} as const;
+
+const LAST_REMINDER_BODY = 'Open Evenstep to keep your reminders coming.';
+
+type ReminderKind = keyof typeof REMINDER_TEXTS;
+
+export interface PlannedReminder {
+  /** Encodes every other field, so that two reminders with one id are equal. */
+  id: string;
+  kind: ReminderKind;
+  doseDate: LocalDate;
+  fireAt: Instant;
+  title: string;
+  body: string;
+}
+
+interface ReminderInput extends Treatment {
+  doseLogs: readonly TimedDoseLog[];
+  now: Date;
+}
+
+type ReminderOccurrence = Pick<PlannedReminder, 'kind' | 'doseDate' | 'fireAt'>;
+
+/** Starts yesterday, whose follow-up is due today, and covers more than `MAX_REMINDER_COUNT` doses. */
+function listDoseDates(schedules: DoseSchedule[], today: LocalDate): LocalDate[] {
+  const cycleDays = Math.max(7, ...schedules.map(({ intervalDays }) => intervalDays ?? 0));
+  const lastStartDate = schedules.reduce(
+    (latestDate, { startDate }) => (startDate > latestDate ? startDate : latestDate),
+    today,
+  );
+  const endDate = addDays(lastStartDate, cycleDays * (MAX_REMINDER_COUNT + 1));
+  return listScheduledDates({ schedules, range: { startDate: addDays(today, -1), endDate } });
+}
+
+function* generateOccurrences(input: ReminderInput): Generator<ReminderOccurrence> {
+  const { schedules, doseLogs, now } = input;
+  const today = getDeviceDate(now);
+  const loggedDates = matchDoseLogs({ schedules, doseLogs, today })
+    .scheduledDoses.filter(({ doseLogId }) => doseLogId !== null)
+    .map(({ date }) => date);
+  const loggedDateSet = new Set(loggedDates);
+  const doseDates = listDoseDates(schedules, today);
+  const findSchedule = (date: LocalDate): DoseSchedule | null =>
+    findScheduleInForce({ schedules, date });
+
+  for (const [index, doseDate] of doseDates.entries()) {
+    const time = findPrescription(input, doseDate)?.medication.reminderTime;
+    if (!time || loggedDateSet.has(doseDate)) continue;
+    yield { kind: 'dose', doseDate, fireAt: toDeviceDateTime(doseDate, time).toISOString() };
+
+    // The next dose, a pause or a new schedule supersedes an unlogged dose.
+    const nextDate = addDays(doseDate, 1);
+    if (doseDates[index + 1] !== nextDate && findSchedule(nextDate) === findSchedule(doseDate)) {
+      yield { kind: 'followUp', doseDate, fireAt: toDeviceDateTime(nextDate, time).toISOString() };
+    }
+  }
+}
+
+function toPlannedReminder(occurrence: ReminderOccurrence): PlannedReminder {
+  const { kind, doseDate, fireAt } = occurrence;
+  return {
+    id: `${doseDate}_${kind}_${Date.parse(fireAt)}`,
+    ...occurrence,
+    ...REMINDER_TEXTS[kind],
+  };
+}
+
+function toLastReminder(reminder: PlannedReminder): PlannedReminder {
+  return { ...reminder, id: `${reminder.id}_last`, body: LAST_REMINDER_BODY };
+}
+
+/** Returns the one-shot notifications to keep pending, soonest first, in the device's time zone. */
+export function planReminders(input: ReminderInput): PlannedReminder[] {
+  const earliestMs = input.now.getTime() + MIN_LEAD_TIME_MS;
+  const reminders: PlannedReminder[] = [];
+  for (const occurrence of generateOccurrences(input)) {
+    if (Date.parse(occurrence.fireAt) < earliestMs) continue;
+    const reminder = toPlannedReminder(occurrence);
+    if (reminders.length === MAX_REMINDER_COUNT - 1)
+      return [...reminders, toLastReminder(reminder)];
+    reminders.push(reminder);
+  }
+  return reminders;
+}
+
+/** Returns those of `deliveredIds` whose dose is logged, paused or superseded. */
+export function listObsoleteReminderIds(deliveredIds: string[], history: DoseHistory): string[] {
+  const nextDoseDate = getNextDoseDate(history);
+  return deliveredIds.filter((id) => nextDoseDate === null || !id.startsWith(nextDoseDate));
+}
