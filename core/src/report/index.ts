@@ -1,1 +1,7 @@
-export {};
+export { buildReport, type Report } from './data/buildReport.ts';
+export { countSectionRecords, type ReportRecords } from './data/reportRecords.ts';
+export { renderReportHtml, type ReportPrintOptions } from './html/reportDocument.ts';
+export * from './paper.ts';
+export * from './reportFileName.ts';
+export * from './reportForm.ts';
+export * from './reportRange.ts';
