@@ -166,6 +166,7 @@ describe('the content', () => {
     const app = await openReport();
     await act(async () => router.push('/log/dose?id=2026-06-15'));
     await pressButton(/^Delete/);
+    await app.dialogs.answerDialog('Delete');
     await screen.findByText('12 doses logged');
 
     expect((await createPdf(app)).text).toContain('Mon, Jun 15, 2026 – – – – Not logged');
@@ -185,14 +186,11 @@ describe('the content', () => {
 
   it('asks before it discards typed questions', async () => {
     const app = await openReport();
-    const confirmAction = jest.spyOn(app.dialogs, 'showDialog');
     await enterText(/^Questions/, 'Is this normal?');
 
     await pressButton('Back');
 
-    expect(confirmAction).toHaveBeenCalledWith(
-      expect.objectContaining({ title: 'Discard your changes?' }),
-    );
+    expect((await app.dialogs.findDialog()).title).toBe('Discard your changes?');
   });
 });
 
@@ -243,17 +241,18 @@ describe('printing', () => {
 
 describe('the Pro gate', () => {
   it('opens the paywall for a free user, on arrival and on Create PDF', async () => {
-    const navigate = jest.spyOn(router, 'navigate').mockImplementation(() => {});
     const app = await openReport({ account: {} });
+    expect(await screen.findByRole('button', { name: 'Start trial' })).toBeVisible();
 
+    await pressButton('Back');
     await pressButton('Create PDF');
 
-    expect(navigate.mock.calls).toEqual([['/paywall'], ['/paywall']]);
+    expect(await screen.findByRole('button', { name: 'Start trial' })).toBeVisible();
     expect(app.services.pdfPrinter.requests).toEqual([]);
   });
 
   it('accepts a cached entitlement offline', async () => {
-    const app = await openReport({ prepareServices: ({ network }) => network.setOnline(false) });
+    const app = await openReport({ prepareServices: ({ network }) => network.goOffline() });
 
     expect((await createPdf(app)).text).toContain('13 of 13 logged');
   });

@@ -1,0 +1,76 @@
+import { expect, test } from '@playwright/test';
+import { extractImages, extractTextItems } from 'unpdf';
+import { createLongHistory } from '../../server/dev/sampleAccounts/index.ts';
+import { printPdf, renderCaseHtml } from './printReport.ts';
+import { readPageTexts } from './readPdf.ts';
+import { createSampleCases } from './sampleCases.ts';
+import { createWorstCase } from './worstCase.ts';
+
+const TODAY = '2027-01-11';
+
+// WebKit prints a CSS pixel at 0.8 pt, and Chromium at 0.75 pt.
+const WEBKIT_SCALE = 0.8 / 0.75;
+
+const CASES = {
+  ...createSampleCases(TODAY),
+  'ten years of tablets': {
+    records: createLongHistory({ today: TODAY, dayCount: 3650, scheduleType: 'daily' }),
+    today: TODAY,
+  },
+  'Japanese text': createWorstCase(TODAY, '昼食の後、「吐き気」がありました。'),
+  'Cyrillic text': createWorstCase(TODAY, 'ТОШНОТА ЖЖЕНИЕ '),
+  'one wide word': createWorstCase(TODAY, 'W'),
+  'emoji text': createWorstCase(TODAY, '🤢'),
+  'many newlines': createWorstCase(TODAY, 'a\n'),
+  'ten long lines': createWorstCase(TODAY, `${'吐'.repeat(49)}\n`),
+};
+
+const removeWhitespace = (text: string) => text.replace(/\s/g, '');
+
+for (const [name, reportCase] of Object.entries(CASES)) {
+  for (const paperName of ['letter', 'a4'] as const) {
+    test(`${name} on ${paperName} has one sheet for each numbered page`, async ({ page }) => {
+      for (const scale of [1, WEBKIT_SCALE]) {
+        const pageTexts = await readPageTexts(page, reportCase, paperName, scale);
+
+        expect(pageTexts.map((text) => text.match(/Page \d+ of \d+/)?.[0])).toEqual(
+          pageTexts.map((_, index) => `Page ${index + 1} of ${pageTexts.length}`),
+        );
+      }
+    });
+  }
+}
+
+test('every page has the name, and a continued table repeats its header', async ({ page }) => {
+  const pageTexts = await readPageTexts(page, CASES['two-years']);
+  const dosePageTexts = pageTexts.filter((text) => /belly On time/.test(text));
+
+  expect(dosePageTexts.length).toBeGreaterThan(1);
+  for (const text of dosePageTexts) expect(text).toContain('Date Time Medication Dose Site Status');
+  for (const text of pageTexts) expect(text).toContain('Sample Patient');
+});
+
+for (const name of ['worst-case', 'Japanese text']) {
+  test(`${name} prints every note, the questions and the name in full`, async ({ page }) => {
+    const { records, options } = CASES[name];
+    const text = removeWhitespace((await readPageTexts(page, CASES[name])).join(''));
+    const countMatches = (part: string) => text.split(removeWhitespace(part)).length - 1;
+    const startedLevelCount = 7;
+
+    expect(countMatches(`Note: ${options.questions}`)).toBe(
+      startedLevelCount + records.doseLog.length + records.symptom.length,
+    );
+    expect(countMatches(`QUESTIONS ${options.questions}`)).toBe(1);
+    expect(countMatches(`summary ${options.patientName}`)).toBe(countMatches('Created with'));
+  });
+}
+
+test('page 1 has no raster image and no text below 8 pt', async ({ page }) => {
+  const pdf = await printPdf(page, renderCaseHtml(CASES['worst-case'], 'a4'), 'a4');
+  const { items } = await extractTextItems(new Uint8Array(pdf));
+  const fontSizes = items[0].filter((item) => item.str.trim()).map((item) => item.fontSize);
+
+  expect(fontSizes.length).toBeGreaterThan(100);
+  expect(Math.min(...fontSizes)).toBeGreaterThanOrEqual(8);
+  expect(await extractImages(new Uint8Array(pdf), 1)).toEqual([]);
+});
