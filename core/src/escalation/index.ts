@@ -1,4 +1,16 @@
+export { clampToBounds, type EditDateBounds } from './dateBounds.ts';
 export * from './dosePeriods.ts';
+export * from './earlierHistory.ts';
+export * from './earlierHistoryForm.ts';
+export * from './estimatedLevel.ts';
+export * from './levelEdits.ts';
+export * from './medicationEdits.ts';
+export * from './medicationRemoval.ts';
+export * from './pauseEdits.ts';
+export * from './periodComparison.ts';
 export * from './periodLabels.ts';
 export type { PeriodStatistics } from './periodStatistics.ts';
 export type { PeriodWeightChange } from './periodWeight.ts';
+export * from './scheduleEdits.ts';
+export * from './treatmentHistory.ts';
+export * from './treatmentTimeline.ts';
