@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText, RADIUS, SPACING, useColors } from '../../design/index.ts';
+import { AppText, SPACING, useColors } from '../../design/index.ts';
 import type { ChartLayout } from './useChartLayout.ts';
 
 interface ChartReadoutProps {

@@ -1,0 +1,1 @@
+export { DosePeriodsScreen as default } from '../../../../features/medication/DosePeriodsScreen.tsx';

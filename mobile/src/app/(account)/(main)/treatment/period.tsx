@@ -1,0 +1,1 @@
+export { DosePeriodScreen as default } from '../../../../features/medication/DosePeriodScreen.tsx';

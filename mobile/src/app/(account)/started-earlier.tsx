@@ -1,0 +1,1 @@
+export { StartedEarlierScreen as default } from '../../features/treatment/StartedEarlierScreen.tsx';

@@ -1,0 +1,80 @@
+import { formatDose, formatLevelSpan, listPeriodFigures, type PeriodFigure } from '@evenstep/core';
+import { router } from 'expo-router';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import {
+  AppText,
+  Caption,
+  Column,
+  Row,
+  SPACING,
+  Touchable,
+  useColors,
+} from '../../design/index.ts';
+import { useProfile } from '../session/index.ts';
+import { useToday } from '../time/index.ts';
+import type { NamedDosePeriod } from './medicationQueries.ts';
+
+const MIN_FIGURE_WIDTH = 76;
+
+interface DosePeriodRowProps {
+  period: NamedDosePeriod;
+  showsMedication: boolean;
+}
+
+export function DosePeriodRow({ period, showsMedication }: DosePeriodRowProps): ReactNode {
+  const colors = useColors();
+  const figures = listPeriodFigures(period, useProfile().unitSystem);
+  const dates = formatLevelSpan(period, useToday());
+  const dose = formatDose(period.level.amountMg);
+  const title =
+    showsMedication && period.medicationName ? `${dose} ${period.medicationName}` : dose;
+
+  return (
+    <Touchable
+      label={[title, dates, ...figures.map(({ value, label }) => `${value} ${label}`)].join(', ')}
+      onPress={() =>
+        router.navigate({ pathname: '/treatment/period', params: { id: period.level.id } })
+      }
+      style={styles.row}
+    >
+      <Row>
+        <Row grow wrap gap="none" align="baseline" style={styles.heading}>
+          <AppText variant="heading" color={period.status === 'planned' ? 'mutedText' : 'text'}>
+            {title}
+          </AppText>
+          <Caption style={showsMedication && styles.fullWidth}>{dates}</Caption>
+        </Row>
+        <ChevronRight size={18} color={colors.mutedText} />
+      </Row>
+      {figures.length > 0 && (
+        <Row wrap align="flex-start" gap="xs">
+          {figures.map(({ value, label }) => (
+            <Figure key={label} value={value} label={label} />
+          ))}
+        </Row>
+      )}
+    </Touchable>
+  );
+}
+
+/** Figures have equal widths, so that they form columns across the rows. */
+function Figure({ value, label }: PeriodFigure): ReactNode {
+  const { fontScale } = useWindowDimensions();
+  return (
+    <Column gap="none" style={{ flexGrow: 1, flexBasis: MIN_FIGURE_WIDTH * fontScale }}>
+      <AppText variant="bodyStrong" style={styles.value}>
+        {value}
+      </AppText>
+      <Caption>{label}</Caption>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingVertical: SPACING.sm + SPACING.xs, gap: SPACING.xs },
+  heading: { columnGap: SPACING.sm },
+  fullWidth: { width: '100%' },
+  value: { fontSize: 15 },
+});

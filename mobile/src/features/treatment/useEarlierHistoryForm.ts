@@ -1,0 +1,74 @@
+import {
+  createEarlierHistorySchema,
+  findConflictingWeight,
+  formatWeight,
+  getEarlierLevelWrites,
+  getEarlierWeightWrites,
+  toEarlierHistoryText,
+  type EarlierHistory,
+  type EarlierHistoryText,
+  type RecordWrite,
+  type TreatmentHistory,
+  type UntrackedLevels,
+} from '@evenstep/core';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm, type UseFormReturn } from 'react-hook-form';
+import { listRecords } from '../../db/records.ts';
+import { useDialogs } from '../../services/dialogs/useDialogs.ts';
+import { useServices } from '../../services/ServicesContext.ts';
+import { useProfile, useSession } from '../session/index.ts';
+import { useStrengthConfirmation } from '../treatmentFields/useStrengthConfirmation.ts';
+
+interface EarlierHistoryForm {
+  form: UseFormReturn<EarlierHistoryText, unknown, EarlierHistory>;
+  getWrites: (answers: EarlierHistory) => Promise<RecordWrite[] | null>;
+}
+
+export function useEarlierHistoryForm(
+  history: TreatmentHistory,
+  untracked: UntrackedLevels,
+): EarlierHistoryForm {
+  const { decimalSeparator } = useServices().locale;
+  const { database } = useSession();
+  const profile = useProfile();
+  const dialogs = useDialogs();
+  const confirmStrength = useStrengthConfirmation();
+  const options = { untracked, profile, decimalSeparator, today: history.today };
+  const form = useForm({
+    resolver: zodResolver(createEarlierHistorySchema(options)),
+    defaultValues: toEarlierHistoryText(options),
+  });
+
+  async function confirmWeight({
+    startWeightKg: weightKg,
+    startWeightDate: date,
+  }: EarlierHistory): Promise<boolean> {
+    if (weightKg === null || weightKg === profile.startWeightKg) return true;
+    const weightEntries = listRecords(database, 'weightEntry');
+    const nearest = findConflictingWeight({ weightEntries, baseline: null, date, weightKg });
+    const unitSystem = form.getValues('unitSystem');
+    return (
+      !nearest ||
+      dialogs.confirmAction({
+        title: `Did you start at ${formatWeight(weightKg, unitSystem)}?`,
+        message: `Your nearest weigh-in is ${formatWeight(nearest.weightKg, unitSystem)}.`,
+        confirmLabel: 'Yes, save it',
+        cancelLabel: 'Change it',
+      })
+    );
+  }
+
+  async function getWrites(answers: EarlierHistory): Promise<RecordWrite[] | null> {
+    const amountMg = Math.max(...answers.earlierLevels.map((level) => level.amountMg));
+    if (!(await confirmStrength({ ...untracked.medication, amountMg }))) return null;
+    if (!(await confirmWeight(answers))) return null;
+
+    const weightEntries = listRecords(database, 'weightEntry');
+    return [
+      ...getEarlierLevelWrites(untracked, answers),
+      ...getEarlierWeightWrites({ untracked, profile, weightEntries }, answers),
+    ];
+  }
+
+  return { form, getWrites };
+}
