@@ -67,6 +67,7 @@ test('Android keeps only the permissions that the app uses', async ({ page }) =>
     'SCHEDULE_EXACT_ALARM',
     'VIBRATE',
     'WRITE_EXTERNAL_STORAGE',
+    'com.android.vending.BILLING',
     'health.READ_HEART_RATE_VARIABILITY',
     'health.READ_RESTING_HEART_RATE',
     'health.READ_SLEEP',

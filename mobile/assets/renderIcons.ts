@@ -8,7 +8,7 @@ const IMAGES = [
   { fileName: 'icon.png', size: 1024, scale: 1, hasBackground: true },
   // Launchers can mask everything outside a central circle of 66 in 108 dp.
   { fileName: 'adaptive-icon.png', size: 1024, scale: 0.64 },
-  { fileName: 'notification-icon.png', size: 96, scale: 1.45 },
+  { fileName: 'notification-icon.png', size: 96, scale: 1.4 },
   { fileName: 'splash-icon.png', size: 1024, scale: 1 },
 ];
 

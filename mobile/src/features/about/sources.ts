@@ -9,7 +9,7 @@ export const SOURCES: Source[] = [
   {
     title: 'Protein target',
     explanation:
-      '1.4 g a day for each kg of your goal weight, rounded to 5 g and kept between 60 and 250 g. Ask your doctor first if you have kidney disease.',
+      '1.4 g a day per kg of goal weight, rounded to 5 g and kept between 60 and 250 g. Ask your doctor first if you have kidney disease.',
     citation: 'Leidy et al., Am J Clin Nutr, 2015',
     url: 'https://pubmed.ncbi.nlm.nih.gov/25926512/',
   },

@@ -27,7 +27,7 @@ export function DeleteAccountScreen(): ReactNode {
       <AppText color="mutedText">Deleting takes effect at once and can’t be undone.</AppText>
       <Banner
         tone="warning"
-        message="This does not cancel an App Store or Google Play subscription. Cancel it first, or the store keeps charging you."
+        message="This does not cancel a store subscription. If you have one, cancel it first or you’ll keep being charged."
         action={{ label: 'See subscription', onPress: () => router.navigate('/subscription') }}
       />
       <MenuSection title="What is erased">

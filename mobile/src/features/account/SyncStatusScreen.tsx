@@ -56,14 +56,16 @@ function SyncStatusCard({ status }: { status: SyncStatus }): ReactNode {
 }
 
 function RejectedChangeRow({ change, rejectionReason }: UnsyncedChange): ReactNode {
-  const { title, dateText, editorPath } = describeChange(change, useToday());
+  const { title, dateText, editorPath } = describeChange(useSession().database, change, useToday());
   return (
-    <ListRow
-      title={title}
-      subtitle={rejectionReason}
-      value={dateText}
-      onPress={editorPath ? () => router.navigate(editorPath) : undefined}
-    />
+    <Card style={{ marginTop: SPACING.sm, paddingVertical: SPACING.xs }}>
+      <ListRow
+        title={title}
+        subtitle={rejectionReason}
+        value={dateText}
+        onPress={editorPath ? () => router.navigate(editorPath) : undefined}
+      />
+    </Card>
   );
 }
 
@@ -75,6 +77,7 @@ export function SyncStatusScreen(): ReactNode {
         data={listRejectedChanges(status)}
         keyExtractor={({ change }) => getRecordKey(change)}
         renderItem={({ item }) => <RejectedChangeRow {...item} />}
+        ItemSeparatorComponent={null}
         ListHeaderComponent={<SyncStatusCard status={status} />}
       />
     </StackScreen>

@@ -5,8 +5,11 @@ import {
   getSymptomLabel,
   type LocalDate,
   type RecordChange,
+  type RecordFields,
   type RecordType,
 } from '@evenstep/core';
+import { findRecord } from '../../db/records.ts';
+import type { Database } from '../../services/databaseFiles/DatabaseFiles.ts';
 
 interface ChangeDescription {
   title: string;
@@ -33,7 +36,16 @@ const RECORD_NAMES: Record<RecordType, string> = {
   reportLog: 'Report dates',
 };
 
-function getRecordDetails({ type, id, fields }: RecordChange): {
+function findWorkoutPath(database: Database, setLog: RecordFields<'setLog'>): string | undefined {
+  const exercise = findRecord(database, 'plannedExercise', setLog.plannedExerciseId);
+  if (!exercise) return undefined;
+  return `/workout/session?planId=${exercise.planId}&day=${exercise.day}&sessionDate=${setLog.sessionDate}`;
+}
+
+function getRecordDetails(
+  database: Database,
+  { type, id, fields }: RecordChange,
+): {
   detail?: string;
   date?: LocalDate;
   editorPath?: string;
@@ -43,14 +55,14 @@ function getRecordDetails({ type, id, fields }: RecordChange): {
     case 'profile':
       return { editorPath: '/profile' };
     case 'medication':
-      return { detail: fields.name, editorPath: '/medication' };
+      return { detail: fields.name, editorPath: `/treatment/medication?id=${id}` };
     case 'doseSchedule':
-      return { date: fields.startDate, editorPath: '/medication' };
+      return { date: fields.startDate, editorPath: `/treatment/schedule?id=${id}` };
     case 'doseLevel':
       return {
         detail: formatDose(fields.amountMg),
         date: fields.startDate,
-        editorPath: '/medication',
+        editorPath: `/treatment/dose?id=${id}`,
       };
     case 'doseLog':
       return {
@@ -77,7 +89,7 @@ function getRecordDetails({ type, id, fields }: RecordChange): {
     case 'plannedExercise':
       return { detail: fields.name, editorPath: '/workouts' };
     case 'setLog':
-      return { date: fields.sessionDate, editorPath: '/workouts' };
+      return { date: fields.sessionDate, editorPath: findWorkoutPath(database, fields) };
     case 'healthDaily':
       return { date: fields.date };
     case 'milestone':
@@ -86,8 +98,12 @@ function getRecordDetails({ type, id, fields }: RecordChange): {
   }
 }
 
-export function describeChange(change: RecordChange, today: LocalDate): ChangeDescription {
-  const { detail, date, editorPath = null } = getRecordDetails(change);
+export function describeChange(
+  database: Database,
+  change: RecordChange,
+  today: LocalDate,
+): ChangeDescription {
+  const { detail, date, editorPath = null } = getRecordDetails(database, change);
   const recordName = RECORD_NAMES[change.type];
   return {
     title: detail ? `${recordName}: ${detail}` : recordName,

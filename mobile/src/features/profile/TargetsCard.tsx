@@ -23,7 +23,7 @@ function getCalculationHint({
   isEstimate,
 }: TargetFieldProps): string {
   if (calculatedTarget === null) return `Add ${inputsText} to get one, or type your own.`;
-  return `${isEstimate ? 'Estimated' : 'Calculated'} from ${inputsText}. Type to set your own.`;
+  return `${isEstimate ? 'Estimated' : 'Calculated'} from ${inputsText}. Type a number to set your own.`;
 }
 
 function TargetField(props: TargetFieldProps): ReactNode {

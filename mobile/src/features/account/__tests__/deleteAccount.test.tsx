@@ -40,9 +40,7 @@ describe('deleting the account', () => {
   it('says that a store subscription continues', async () => {
     await renderApp({ route });
 
-    expect(
-      screen.getByText(/does not cancel an App Store or Google Play subscription/),
-    ).toBeOnTheScreen();
+    expect(screen.getByText(/does not cancel a store subscription/)).toBeOnTheScreen();
   });
 
   it('keeps the records when offline', async () => {

@@ -1,5 +1,13 @@
+import { toRecordChanges } from '@evenstep/core';
 import { screen } from '@testing-library/react-native';
-import { createMilestone, enterText, pressButton, renderApp } from '../../../../test/index.ts';
+import {
+  createMilestone,
+  createRecordsOfEveryType,
+  enterText,
+  pressButton,
+  renderApp,
+} from '../../../../test/index.ts';
+import { updateSyncState } from '../../../db/syncState.ts';
 
 const records = { milestone: [createMilestone()] };
 
@@ -23,6 +31,29 @@ describe('the sync status', () => {
 
     expect(await screen.findByText('Up to date')).toBeOnTheScreen();
     expect(app.listRecords('doseLog')).toMatchObject([{ note: 'Corrected' }]);
+  });
+
+  it.each([
+    'profile',
+    'medication',
+    'doseSchedule',
+    'doseLevel',
+    'weightEntry',
+    'symptom',
+    'meal',
+    'foodItem',
+    'setLog',
+  ])('opens an editor for a rejected %s', async (type) => {
+    const allRecords = createRecordsOfEveryType();
+    const milestone = [createMilestone(), createMilestone({ kind: 'first_workout' })];
+    const app = await renderApp({ route: '/sync-status', records: { ...allRecords, milestone } });
+    const [change] = toRecordChanges({ [type]: allRecords[type] });
+    updateSyncState(app.database, change, { rejectionReason: 'Check this record.' });
+    await pressButton('Sync now');
+
+    await pressButton(/Check this record/);
+
+    expect(await screen.findByRole('button', { name: /^Save/ })).toBeOnTheScreen();
   });
 
   it('counts a pending record in the Menu, with no banner on Today', async () => {

@@ -13,6 +13,14 @@ describe('the Menu', () => {
     expect(app.listRecords('profile')).toMatchObject([{ unitSystem: 'imperial' }]);
   });
 
+  it('opens the paywall instead of the report for a free user', async () => {
+    await renderApp({ route: '/menu' });
+
+    await pressButton('Provider report, Pro');
+
+    expect(await screen.findByRole('button', { name: /^Restore/ })).toBeOnTheScreen();
+  });
+
   it('withdraws AI consent', async () => {
     const app = await renderApp({ route: '/menu', account: { hasAiConsent: true } });
     app.network.stubRoute('PUT /account/ai-consent', (body) => ({
