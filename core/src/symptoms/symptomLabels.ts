@@ -25,6 +25,11 @@ export function getSeverityLabel(severity: number): string {
   return label;
 }
 
+/** True for the severities labelled Severe and Very severe. */
+export function isSevere(severity: number): boolean {
+  return severity >= 4;
+}
+
 /** Returns the user's own text for the type `other`, and the type's label otherwise. */
 export function getSymptomLabel({
   type,

@@ -1,10 +1,16 @@
 import { extent, groups, maxIndex, minIndex, pairs } from 'd3-array';
 import { scaleLinear } from 'd3-scale';
 import { area, line } from 'd3-shape';
-import type { Rectangle } from '../charts/labels.ts';
+import {
+  estimateTextWidth,
+  selectLabels,
+  type ChartLabel,
+  type Rectangle,
+} from '../charts/labels.ts';
 import { createTimeScale } from '../charts/timeAxis.ts';
 import { toEpochDay } from '../dates/index.ts';
 import type { Profile } from '../records/index.ts';
+import { formatWeight } from './formatWeight.ts';
 import { fromKilograms } from './units.ts';
 import type { WeightSeries } from './weightSeries.ts';
 
@@ -21,6 +27,13 @@ interface WeightPoint {
   y: number;
 }
 
+interface WeightPlotInput {
+  series: WeightSeries;
+  profile: Pick<Profile, 'unitSystem' | 'goalWeightKg'>;
+  plot: Rectangle;
+  fontSize: number;
+}
+
 /** Paths are SVG path data. */
 export interface WeightPlot {
   linePath: string;
@@ -31,6 +44,8 @@ export interface WeightPlot {
   dots: WeightPoint[];
   valueTicks: { label: string; y: number }[];
   goalY: number | null;
+  /** Null when the weight line leaves no room for it. */
+  goalLabel: ChartLabel | null;
 }
 
 const createLinePath = line<WeightPoint>(
@@ -63,11 +78,28 @@ function isEndpoint(point: WeightPoint, run: WeightPoint[]): boolean {
   return point === run[0] || point === run.at(-1);
 }
 
-export function createWeightPlot(input: {
-  series: WeightSeries;
-  profile: Pick<Profile, 'unitSystem' | 'goalWeightKg'>;
-  plot: Rectangle;
-}): WeightPlot {
+/** Tries the left end of the goal line and then its right end, above and then below. */
+function createGoalLabel(
+  goalY: number,
+  points: WeightPoint[],
+  { profile, plot, fontSize }: WeightPlotInput,
+): ChartLabel | null {
+  if (profile.goalWeightKg === null) return null;
+  const text = `Goal ${formatWeight(profile.goalWeightKg, profile.unitSystem)}`;
+  const inset = (estimateTextWidth(text, fontSize) + fontSize) / 2;
+  const candidates = [plot.left + inset, plot.right - inset].flatMap((x) =>
+    [goalY - fontSize / 2, goalY + fontSize].map((y) => ({ text, x, y })),
+  );
+  const segmentAreas = pairs(points, (first, second) => ({
+    left: first.x,
+    right: second.x,
+    top: Math.min(first.y, second.y),
+    bottom: Math.max(first.y, second.y),
+  }));
+  return selectLabels([candidates], fontSize, segmentAreas)[0] ?? null;
+}
+
+export function createWeightPlot(input: WeightPlotInput): WeightPlot {
   const { series, plot } = input;
   const { unitSystem, goalWeightKg } = input.profile;
   const toValue = (weightKg: number): number => fromKilograms(weightKg, unitSystem);
@@ -87,6 +119,7 @@ export function createWeightPlot(input: {
   });
   const runs = splitAtGaps(points).map(downsampleRun);
   const gaps = pairs(runs, (previous, next) => [...previous.slice(-1), ...next.slice(0, 1)]);
+  const goalY = goalWeightKg === null ? null : valueScale(toValue(goalWeightKg));
   const hasRoomForDots = points.length * MIN_DOT_SPACING <= plot.right - plot.left;
   const createAreaPath = area<WeightPoint>(
     ({ x }) => x,
@@ -102,6 +135,7 @@ export function createWeightPlot(input: {
     valueTicks: valueScale
       .ticks(VALUE_TICK_COUNT)
       .map((value) => ({ label: String(value), y: valueScale(value) })),
-    goalY: goalWeightKg === null ? null : valueScale(toValue(goalWeightKg)),
+    goalY,
+    goalLabel: goalY === null ? null : createGoalLabel(goalY, runs.flat(), input),
   };
 }

@@ -17,7 +17,7 @@ export const SCENES: Scene[] = [
     name: `progress-${account}`,
     email: `${account}@example.com`,
     route: '/progress',
-    height: 2300,
+    height: 2120,
   })),
   { name: 'progress-new', email: 'new@example.com', route: '/progress', height: 1200 },
   {
@@ -40,7 +40,7 @@ export const SCENES: Scene[] = [
     email: 'pro@example.com',
     async preparePage(page) {
       await pressButton(page, /Add weight$/);
-      await enterText(page, /^Weight/, '86.2');
+      await page.locator('input:focus').fill('86.2');
     },
   },
   { name: 'weight-history', email: 'tablets@example.com', route: '/weight-history' },

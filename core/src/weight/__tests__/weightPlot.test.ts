@@ -22,6 +22,7 @@ function createPlot(weightsByDate, profile = {}) {
     series: createSeries(weightsByDate),
     profile: createProfile(profile),
     plot: PLOT,
+    fontSize: 10,
   });
 }
 
@@ -68,6 +69,15 @@ describe('createWeightPlot', () => {
 
     expect(dots[0].y).toBeCloseTo(10);
     expect(goalY).toBeCloseTo(110);
+  });
+
+  it('moves the goal label to the end that the weights leave free', () => {
+    const weights = { '2027-01-01': 83, '2027-01-04': 77, '2027-01-20': 76 };
+
+    const { goalLabel } = createPlot(weights, { goalWeightKg: 80 });
+
+    expect(goalLabel.text).toBe('Goal 80.0 kg');
+    expect(goalLabel.x).toBeGreaterThan(250);
   });
 
   it('centres a single weight vertically', () => {

@@ -49,6 +49,9 @@ interface DaysSinceDoseChartProps {
 
 export function DaysSinceDoseChart({ symptomLabel, buckets }: DaysSinceDoseChartProps): ReactNode {
   const maxEntryCount = Math.max(...buckets.map(({ entryCount }) => entryCount));
+  const filterText = symptomLabel
+    ? `${symptomLabel} only`
+    : 'All side effects. Tap one above to filter.';
   return (
     <Column>
       <Column gap="none">
@@ -56,12 +59,10 @@ export function DaysSinceDoseChart({ symptomLabel, buckets }: DaysSinceDoseChart
           Days since your last dose
         </AppText>
         <Caption>
-          {symptomLabel ? `${symptomLabel} only` : 'All side effects. Tap one above to filter.'}
+          {maxEntryCount > 0 ? filterText : 'Appears once a side effect follows a logged dose.'}
         </Caption>
       </Column>
-      {maxEntryCount === 0 ? (
-        <AppText color="mutedText">This appears once a side effect follows a logged dose.</AppText>
-      ) : (
+      {maxEntryCount > 0 && (
         <Row gap="none" align="flex-end">
           <Column aria-hidden gap="xs" style={{ marginRight: SPACING.xs }}>
             <AppText variant="captionStrong" {...CELL_PROPS}>
@@ -74,7 +75,7 @@ export function DaysSinceDoseChart({ symptomLabel, buckets }: DaysSinceDoseChart
           ))}
         </Row>
       )}
-      <Caption>Day 0 is the day of the dose. Severity is the average, from 1 to 5.</Caption>
+      <Caption>Severities are averages, from 1 to 5.</Caption>
     </Column>
   );
 }

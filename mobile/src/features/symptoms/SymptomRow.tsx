@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { ListRow } from '../../design/index.ts';
 import { useTimeFormat } from '../time/index.ts';
 import { openSymptomSheet } from './openSymptomSheet.ts';
-import { SeverityMeter } from './SeverityMeter.tsx';
+import { SeverityBadge } from './SeverityBadge.tsx';
 
 export function SymptomRow({
   symptom,
@@ -19,7 +19,7 @@ export function SymptomRow({
     <ListRow
       title={getSymptomLabel(symptom)}
       subtitle={showsNote && note ? `${details}\n${note}` : details}
-      trailing={<SeverityMeter severity={severity} />}
+      trailing={<SeverityBadge severity={severity} />}
       onPress={() => openSymptomSheet({ id })}
     />
   );

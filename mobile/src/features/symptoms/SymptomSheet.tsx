@@ -1,6 +1,7 @@
 import {
   createSymptomTextSchema,
   getSeverityLabel,
+  isSevere,
   SEVERITIES,
   SYMPTOM_TYPE_LABELS,
   toDeleteWrite,
@@ -30,7 +31,6 @@ const SEVERITY_OPTIONS = SEVERITIES.map((value) => ({
   label: `${value} ${getSeverityLabel(value)}`,
 }));
 
-const MIN_SEVERE_SEVERITY = 4;
 const SEVERE_HINT =
   'Nobody is alerted by this entry. Contact your prescriber about a severe side effect, or emergency services if it can’t wait.';
 
@@ -70,7 +70,7 @@ export function SymptomSheet(): ReactNode {
         name="severity"
         label="How strong is it?"
         options={SEVERITY_OPTIONS}
-        hint={severity !== null && severity >= MIN_SEVERE_SEVERITY ? SEVERE_HINT : undefined}
+        hint={severity !== null && isSevere(severity) ? SEVERE_HINT : undefined}
       />
       <FormRecordTimeField control={control} name="time" label="Time" />
       <FormNoteField control={control} name="note" />

@@ -8,7 +8,7 @@ import {
 } from '@evenstep/core';
 import { useMemo, type ReactNode } from 'react';
 import { Circle, G, Line, Path } from 'react-native-svg';
-import { SPACING, useColors } from '../../design/index.ts';
+import { useColors } from '../../design/index.ts';
 import { ChartFrame, ChartText, useChartLayout } from '../charts/index.ts';
 import { useProfile } from '../session/index.ts';
 import { useToday } from '../time/index.ts';
@@ -20,15 +20,15 @@ export function WeightChart({ series }: { series: WeightSeries }): ReactNode {
   const colors = useColors();
   const today = useToday();
   const profile = useProfile();
-  const { unitSystem, goalWeightKg } = profile;
+  const { unitSystem } = profile;
   const layout = useChartLayout({
     range: series.range,
     height: CHART_HEIGHT,
     leftInset: VALUE_AXIS_WIDTH,
   });
   const { plot, fontSize } = layout;
-  const { linePath, gapPath, areaPath, dots, valueTicks, goalY } = useMemo(
-    () => createWeightPlot({ series, profile, plot: { ...plot, top: fontSize / 2 } }),
+  const { linePath, gapPath, areaPath, dots, valueTicks, goalY, goalLabel } = useMemo(
+    () => createWeightPlot({ series, profile, fontSize, plot: { ...plot, top: fontSize / 2 } }),
     [series, profile, plot, fontSize],
   );
   const lineProps = {
@@ -66,26 +66,17 @@ export function WeightChart({ series }: { series: WeightSeries }): ReactNode {
           <ChartText text={label} x={0} y={y + fontSize / 3} anchor="start" fontSize={fontSize} />
         </G>
       ))}
-      {goalY !== null && goalWeightKg !== null && (
-        <G>
-          <Line
-            x1={plot.left}
-            x2={plot.right}
-            y1={goalY}
-            y2={goalY}
-            stroke={colors.mutedText}
-            strokeDasharray="5 4"
-          />
-          <ChartText
-            text={`Goal ${formatWeight(goalWeightKg, unitSystem)}`}
-            x={plot.left + SPACING.sm}
-            y={goalY - fontSize / 2}
-            anchor="start"
-            font="semibold"
-            fontSize={fontSize}
-          />
-        </G>
+      {goalY !== null && (
+        <Line
+          x1={plot.left}
+          x2={plot.right}
+          y1={goalY}
+          y2={goalY}
+          stroke={colors.mutedText}
+          strokeDasharray="5 4"
+        />
       )}
+      {goalLabel && <ChartText {...goalLabel} font="semibold" fontSize={fontSize} />}
       <Path d={gapPath} strokeDasharray="0.1 5" {...lineProps} />
       <Path d={linePath} strokeLinejoin="round" {...lineProps} />
       {dots.map(({ day, x, y }, index) => (

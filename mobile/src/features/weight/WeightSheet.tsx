@@ -6,7 +6,7 @@ import {
 } from '@evenstep/core';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useLocalSearchParams } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { Banner, Button } from '../../design/index.ts';
 import { useServices } from '../../services/ServicesContext.ts';
@@ -16,6 +16,9 @@ import { useEditedRecord, useProfile } from '../session/index.ts';
 import { useToday } from '../time/index.ts';
 import { useWeightHints } from './useWeightHints.ts';
 import { useWeightSubmission } from './useWeightSubmission.ts';
+
+// `autoFocus` would focus the field while it is still off screen.
+const SHEET_ANIMATION_MS = 500;
 
 export function WeightSheet(): ReactNode {
   const editedEntry = useEditedRecord('weightEntry', useLocalSearchParams<{ id?: string }>().id);
@@ -28,13 +31,19 @@ export function WeightSheet(): ReactNode {
   const latestDate = editedEntry && editedEntry.date > today ? editedEntry.date : today;
   const schema = createWeightEntryTextSchema({ ...fieldOptions, latestDate });
 
-  const { control, formState, handleSubmit } = useForm({
+  const { control, formState, handleSubmit, setFocus } = useForm({
     defaultValues: { weightText: formatWeightText(fieldOptions), date: editedEntry?.date ?? today },
     resolver: zodResolver(schema),
   });
   const [weightText, date] = useWatch({ control, name: ['weightText', 'date'] });
   const typedKg = schema.safeParse({ weightText, date }).data?.weightKg;
   const { weightHint, dateHint } = useWeightHints({ date, typedKg, editedEntry });
+
+  useEffect(() => {
+    if (editedEntry) return;
+    const timer = setTimeout(() => setFocus('weightText'), SHEET_ANIMATION_MS);
+    return () => clearTimeout(timer);
+  }, [editedEntry, setFocus]);
 
   const closeSheet = useDiscardGuard(formState.isDirty);
   const submitWeight = useWeightSubmission(editedEntry);
@@ -55,7 +64,6 @@ export function WeightSheet(): ReactNode {
         label="Weight"
         unit={WEIGHT_UNITS[unitSystem]}
         hint={weightHint}
-        autoFocus={!editedEntry}
       />
       <FormDateField
         control={control}
