@@ -1,6 +1,6 @@
 import { HEALTH_DAY_COUNT } from '@evenstep/core';
 import type { ReactNode } from 'react';
-import { AppText, Button, Caption, Card } from '../../design/index.ts';
+import { AppText, Button, Caption, Card, Row } from '../../design/index.ts';
 import { useDialogs } from '../../services/dialogs/useDialogs.ts';
 import { useServices } from '../../services/ServicesContext.ts';
 import { StackScreen } from '../navigation/index.ts';
@@ -43,14 +43,14 @@ export function HealthScreen(): ReactNode {
         days each time you open it. It never writes to {name} or replaces a weight you entered.
       </Caption>
       {isConnected && (
-        <>
+        <Row wrap justify="space-around">
           <Button
-            variant="outlined"
+            variant="text"
             label={`Open ${name}`}
             onPress={() => healthStore.openSettings().catch(crashReporter.recordError)}
           />
           <Button variant="text" tone="danger" label="Disconnect" onPress={disconnectStore} />
-        </>
+        </Row>
       )}
     </StackScreen>
   );

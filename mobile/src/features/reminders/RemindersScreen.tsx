@@ -25,10 +25,10 @@ export function RemindersScreen(): ReactNode {
           action={{ label: 'Allow exact timing', onPress: requestExactAlarms }}
         />
       )}
-      <Card>
+      <Card style={{ paddingTop: SPACING.sm, paddingBottom: isEnabled ? SPACING.md : SPACING.sm }}>
         <SwitchRow
           title="Dose reminders"
-          subtitle="For this phone only"
+          subtitle="On this phone"
           value={isEnabled}
           onChange={saveIsEnabled}
         />
@@ -46,11 +46,7 @@ export function RemindersScreen(): ReactNode {
             title="Log from the reminder"
             subtitle="Expand the notification and tap Log dose."
           />
-          <ListRow
-            Icon={Lock}
-            title="Private"
-            subtitle="A reminder never names your medication or amount."
-          />
+          <ListRow Icon={Lock} title="Private" subtitle="It never names your medication." />
         </DividedList>
       </Card>
     </StackScreen>

@@ -1,4 +1,12 @@
-jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => true }));
+jest.mock('expo', () => ({
+  ...jest.requireActual('expo'),
+  isRunningInExpoGo: () => true,
+  // jest-expo has no mocks of Android's notification channel modules.
+  requireNativeModule: () => ({
+    addListener: () => ({ remove() {} }),
+    getRegistrationInfoAsync: async () => null,
+  }),
+}));
 
 // In Expo Go on Android, any use of the library's push token API throws, also during an import.
 it('loads in Expo Go, where the library only warns about push notifications', () => {

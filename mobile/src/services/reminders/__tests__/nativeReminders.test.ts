@@ -2,7 +2,15 @@ import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import { createNativeReminders } from '../nativeReminders.ts';
 
-jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
+jest.mock('expo', () => ({
+  ...jest.requireActual('expo'),
+  isRunningInExpoGo: () => false,
+  // jest-expo has no mocks of Android's notification channel modules.
+  requireNativeModule: () => ({
+    addListener: () => ({ remove() {} }),
+    getRegistrationInfoAsync: async () => null,
+  }),
+}));
 jest.mock('expo-notifications');
 
 const library = jest.mocked(Notifications);
