@@ -1,7 +1,7 @@
 import type { Product, ProductStore } from '../../src/products/ProductStore.ts';
 
 export function createMemoryProductStore(): ProductStore {
-  const productsByBarcode = new Map<string, Product>();
+  let productsByBarcode = new Map<string, Product>();
 
   return {
     async findProduct(barcode) {
@@ -10,6 +10,10 @@ export function createMemoryProductStore(): ProductStore {
 
     async saveProducts(products) {
       for (const product of products) productsByBarcode.set(product.barcode, product);
+    },
+
+    async replaceProducts(products) {
+      productsByBarcode = new Map(products.map((product) => [product.barcode, product]));
     },
   };
 }

@@ -6,4 +6,6 @@ export interface ProductStore {
   findProduct(barcode: string): Promise<Product | null>;
   /** Replaces the stored products with the same barcodes, which must be distinct. */
   saveProducts(products: Product[]): Promise<void>;
+  /** Replaces every stored product atomically. Lookups see the old products until it resolves. */
+  replaceProducts(products: Product[]): Promise<void>;
 }

@@ -1,7 +1,9 @@
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { createReplacementSet, type Database } from '../db/database.ts';
 import type { ProductStore } from './ProductStore.ts';
 import { productTable } from './productTable.ts';
+
+const INSERT_BATCH_SIZE = 500;
 
 export function createPostgresProductStore(database: Database): ProductStore {
   return {
@@ -22,6 +24,18 @@ export function createPostgresProductStore(database: Database): ProductStore {
           target: productTable.barcode,
           set: createReplacementSet(productTable),
         });
+    },
+
+    async replaceProducts(products) {
+      await database.transaction(async (transaction) => {
+        // This lock serializes imports. Unlike TRUNCATE's, it does not block lookups.
+        await transaction.execute(sql`lock table ${productTable} in exclusive mode`);
+        await transaction.delete(productTable);
+        for (let offset = 0; offset < products.length; offset += INSERT_BATCH_SIZE) {
+          const batch = products.slice(offset, offset + INSERT_BATCH_SIZE);
+          await transaction.insert(productTable).values(batch);
+        }
+      });
     },
   };
 }
