@@ -37,7 +37,7 @@ export function normalizeBarcode(text: string, type?: BarcodeType): string | nul
 }
 
 /** Returns the GTINs that typed digits can mean: 8 digits from 0 can be UPC-E or EAN-8. */
-export function listBarcodeCandidates(text: string): string[] {
+function listBarcodeCandidates(text: string): string[] {
   const types: BarcodeType[] = /^\s*0/.test(text.normalize('NFKC')) ? ['upc_e', 'ean8'] : ['ean8'];
   return [...new Set(types.flatMap((type) => normalizeBarcode(text, type) ?? []))];
 }

@@ -12,6 +12,8 @@ export interface FoodDraft extends Portion {
   name: string;
   barcode: string | null;
   packaging?: Pick<FoodProduct, 'unit' | 'servingSize'>;
+  /** The unrounded values that this portion was scaled from. */
+  basePortion?: Portion;
 }
 
 function toFoodName(text: string): string {
@@ -27,17 +29,16 @@ export function createEmptyFoodDraft(name = ''): FoodDraft {
 
 /** Returns one serving of `product`, or 100 g or ml when its serving size is unknown. */
 export function toProductFoodDraft(product: FoodProduct): FoodDraft {
-  const { name, brand, barcode, unit } = product;
+  const { name, brand, barcode, unit, kcal, proteinG, carbsG, fatG } = product;
+  const basePortion = { grams: PRODUCT_REFERENCE_AMOUNT, kcal, proteinG, carbsG, fatG };
   const servingSize = roundNumber(product.servingSize ?? 0, 1) || null;
   const needsBrand = brand && !name.toLowerCase().includes(brand.toLowerCase());
   return {
     name: toFoodName(needsBrand ? `${name} (${brand})` : name),
     barcode,
     packaging: { unit, servingSize },
-    ...scalePortion(
-      { ...product, grams: PRODUCT_REFERENCE_AMOUNT },
-      servingSize ?? PRODUCT_REFERENCE_AMOUNT,
-    ),
+    basePortion,
+    ...scalePortion(basePortion, servingSize ?? PRODUCT_REFERENCE_AMOUNT),
   };
 }
 

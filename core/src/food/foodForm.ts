@@ -60,8 +60,8 @@ export function parsePortionText(text: PortionText, decimalSeparator: DecimalSep
 }
 
 export function toFoodText(draft: FoodDraft, decimalSeparator: DecimalSeparator): FoodText {
-  const { name, barcode, packaging } = draft;
-  const basePortion = scalePortion(draft, draft.grams);
+  const { name, barcode, packaging, grams, kcal, proteinG, carbsG, fatG } = draft;
+  const basePortion = draft.basePortion ?? { grams, kcal, proteinG, carbsG, fatG };
   return { name, barcode, packaging, basePortion, ...formatPortionText(draft, decimalSeparator) };
 }
 
