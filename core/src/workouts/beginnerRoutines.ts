@@ -2,7 +2,7 @@ import type { Equipment } from '../records/index.ts';
 import { findExercise } from './exerciseCatalog.ts';
 import type { PlanDraft } from './planDraft.ts';
 
-export interface BeginnerRoutine extends PlanDraft {
+interface BeginnerRoutine extends PlanDraft {
   id: 'home' | 'dumbbells' | 'gym';
   description: string;
   equipment: Equipment[];

@@ -2,7 +2,8 @@ import type { PlannedExercise, SetLog, UnitSystem } from '../records/index.ts';
 import { findExercise } from './exerciseCatalog.ts';
 import type { PlanDraft } from './planDraft.ts';
 import type { PlanProgress } from './planProgress.ts';
-import { calculateNextTargetWeight, roundToLoadableWeight } from './progressiveOverload.ts';
+import { calculateNextTargetWeight } from './progressiveOverload.ts';
+import { roundAdjustedWeight, roundStartingWeight } from './weightRounding.ts';
 
 export interface ExerciseTarget {
   plannedExercise: PlannedExercise;
@@ -37,9 +38,10 @@ export function listExerciseTargets(input: {
       sessions,
     });
     const lastSets = sessions.at(-1) ?? [];
-    // A weight that the user has lifted, such as an 8 lb dumbbell, needs no rounding.
+    const roundWeight = sessions.length === 0 ? roundStartingWeight : roundAdjustedWeight;
+    // The user's equipment can make any weight that they have lifted.
     const wasLifted = lastSets.some(({ weightKg }) => weightKg === exactKg);
-    const weightKg = wasLifted ? exactKg : roundToLoadableWeight(exactKg, input.unitSystem);
+    const weightKg = wasLifted ? exactKg : roundWeight(exactKg, input.unitSystem);
     return { plannedExercise, weightKg, lastSets };
   });
 }

@@ -7,5 +7,6 @@ export * from './planProgress.ts';
 export * from './planRules.ts';
 export * from './progressiveOverload.ts';
 export { isSetDone, type SetTextFormat } from './setText.ts';
+export { roundStartingWeight } from './weightRounding.ts';
 export * from './workoutForm.ts';
 export * from './workoutLabels.ts';

@@ -1,6 +1,6 @@
 import { roundNumber } from '../numbers/index.ts';
-import type { PlannedExercise, SetLog, UnitSystem } from '../records/index.ts';
-import { fromKilograms, toKilograms } from '../weight/index.ts';
+import type { PlannedExercise, SetLog } from '../records/index.ts';
+import { roundToStep } from './weightRounding.ts';
 
 const INCREMENT_KG = 2.5;
 const ARM_ISOLATION_INCREMENT_KG = 1.25;
@@ -8,20 +8,12 @@ const FAILURES_BEFORE_DELOAD = 2;
 const DELOAD_FACTOR = 0.9;
 const DELOAD_STEP_KG = 0.25;
 
-const POUND_STEP = 2.5;
-const LIGHT_WEIGHT_POUND_STEP = 1;
-const MAX_LIGHT_WEIGHT_POUNDS = 10;
-
 interface OverloadInput {
   plannedExercise: Pick<PlannedExercise, 'sets' | 'repMin' | 'repMax' | 'targetWeightKg'> & {
     isArmIsolation: boolean;
   };
   /** The sets of each workout, oldest first. */
   sessions: Pick<SetLog, 'reps' | 'weightKg'>[][];
-}
-
-function roundToStep(value: number, step: number): number {
-  return roundNumber(value / step, 0) * step;
 }
 
 export function calculateNextTargetWeight({ plannedExercise, sessions }: OverloadInput): number {
@@ -45,12 +37,4 @@ export function calculateNextTargetWeight({ plannedExercise, sessions }: Overloa
     }
   }
   return targetKg;
-}
-
-/** Returns, in kg, the nearest weight that equipment marked in the user's unit can make. */
-export function roundToLoadableWeight(weightKg: number, unitSystem: UnitSystem): number {
-  if (unitSystem === 'metric' || weightKg === 0) return weightKg;
-  const pounds = fromKilograms(weightKg, unitSystem);
-  const step = pounds < MAX_LIGHT_WEIGHT_POUNDS ? LIGHT_WEIGHT_POUND_STEP : POUND_STEP;
-  return toKilograms(Math.max(roundToStep(pounds, step), step), unitSystem);
 }

@@ -33,7 +33,7 @@ async function generateStubbedPlan(page: Page): Promise<void> {
 export const SCENES: Scene[] = [
   { name: 'workouts-empty', email: 'new@example.com', route: '/workouts' },
   { name: 'workouts-plan', ...PRO_TAB, height: 1650 },
-  { name: 'workouts-session', ...PRO_TAB, height: 1650, preparePage: enterSets },
+  { name: 'workouts-session', ...PRO_TAB, height: 2100, preparePage: enterSets },
   { name: 'workouts-summary', ...PRO_TAB, preparePage: finishWorkout },
   { name: 'workouts-routine', email: 'tablets@example.com', route: '/workout/routine?id=gym' },
   { name: 'workouts-generate', ...PRO_TAB, preparePage: generatePlan },

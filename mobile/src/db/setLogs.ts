@@ -6,7 +6,7 @@ import { getRecordColumns } from './recordTables.ts';
 import { plannedExercises, setLogs } from './schema/workouts.ts';
 
 /** The set logs that share a plan day and a date. */
-export interface LoggedWorkout {
+interface LoggedWorkout {
   planId: string;
   day: number;
   sessionDate: LocalDate;

@@ -7,6 +7,7 @@ import {
   formatTargetChange,
   getDefaultReps,
   listExerciseTargets,
+  roundStartingWeight,
   toKilograms,
   toLiftedWeight,
 } from '../../index.ts';
@@ -66,11 +67,12 @@ describe('a target in pounds', () => {
   }
 
   it.each([
-    ['starts 40 kg at 87.5 lb', getTarget(0, []), 87.5],
+    ['starts 40 kg at 90 lb', getTarget(0, []), 90],
     ['rises from 95 lb to 100 lb', getTarget(95, [9, 10]), 100],
     ['rises from 10 lb to 12.5 lb for a curl', getTarget(10, [10], 'dumbbell_curl'), 12.5],
     ['stays at a lifted 8 lb', getTarget(8, [9]), 8],
     ['falls from 100 lb to 90 lb', getTarget(100, [5, 5]), 90],
+    ['falls from 25 lb to 22.5 lb', getTarget(25, [5, 5]), 22.5],
     ['falls from 5 lb to 4 lb', getTarget(5, [5, 5]), 4],
     ['falls from 7.5 lb to 7 lb', getTarget(7.5, [5, 5]), 7],
     ['falls from 10 lb to 9 lb', getTarget(10, [5, 5]), 9],
@@ -102,4 +104,17 @@ it.each([
   [[...createSets(40, 10), ...createSets(35, 9)], '10 at 40 kg, 9 at 35 kg'],
 ])('formatSetResults formats %j', (sets, expectedText) => {
   expect(formatSetResults(sets, 'metric')).toBe(expectedText);
+});
+
+it.each([
+  [0, 0],
+  [1.25, 3],
+  [2.5, 5],
+  [10, 20],
+  [20, 45],
+  [5.443, 12],
+])('roundStartingWeight turns %d kg into %d lb', (weightKg, expectedPounds) => {
+  expect(toLiftedWeight(roundStartingWeight(weightKg, 'imperial'), 'imperial')).toBe(
+    expectedPounds,
+  );
 });

@@ -39,7 +39,12 @@ export function ExerciseCard({ target, exerciseIndex, unitSystem }: ExerciseCard
         <AppText variant="bodyStrong" color="primary">
           {formatExerciseTarget(plannedExercise, weightKg, unitSystem)}
         </AppText>
-        {exercise && <Caption>{exercise.instruction}</Caption>}
+        {exercise && (
+          <Caption>
+            {exercise.instruction}
+            {exercise.equipment.includes('dumbbells') && ' Weight is per dumbbell.'}
+          </Caption>
+        )}
       </Column>
       <Divider />
       <Field

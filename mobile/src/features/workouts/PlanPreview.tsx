@@ -1,7 +1,7 @@
 import {
   formatPlanLength,
   formatWorkoutTitle,
-  roundToLoadableWeight,
+  roundStartingWeight,
   type PlanDraft,
 } from '@evenstep/core';
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
@@ -46,7 +46,7 @@ export function PlanPreview({ draft }: { draft: PlanDraft }): ReactNode {
               <ExerciseTargetRow
                 key={exercise.exerciseId}
                 exercise={exercise}
-                weightKg={roundToLoadableWeight(exercise.targetWeightKg, unitSystem)}
+                weightKg={roundStartingWeight(exercise.targetWeightKg, unitSystem)}
                 unitSystem={unitSystem}
               />
             ))}

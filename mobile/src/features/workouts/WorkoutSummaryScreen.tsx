@@ -56,7 +56,8 @@ export function WorkoutSummaryScreen(): ReactNode {
               subtitle={formatExerciseTarget(target.plannedExercise, target.weightKg, unitSystem)}
               trailing={
                 <AppText variant="captionStrong" color="primary">
-                  {formatTargetChange(target, unitSystem)}
+                  {target.lastSets[0]?.sessionDate === sessionDate &&
+                    formatTargetChange(target, unitSystem)}
                 </AppText>
               }
             />

@@ -22,7 +22,7 @@ function useCardContent(): { title: string; detail: string; onPress: () => void 
   if (!progress)
     return {
       title: 'Choose a plan',
-      detail: 'Start with a free routine',
+      detail: 'Routines are free',
       onPress: openWorkoutsTab,
     };
   if (draft)
