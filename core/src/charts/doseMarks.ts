@@ -17,6 +17,8 @@ export const DOSE_MARK_LABELS: Record<DoseMarkKind, string> = {
 export const MAX_MARK_RADIUS = 3.5;
 const MIN_MARK_RADIUS = 1.5;
 const MIN_EXCEPTION_RADIUS = 2.5;
+const RADIUS_PER_GAP = 0.36;
+const NEIGHBOR_COUNT = 5;
 
 export interface DoseMark {
   kind: DoseMarkKind;
@@ -54,19 +56,18 @@ export function listPlottedDoses(input: {
  * cover. Dense on-time marks merge into a thick line, on which the other kinds remain distinct.
  */
 export function fitDoseMarks(points: readonly Omit<DoseMark, 'radius'>[]): DoseMark[] {
-  const spacing = median(pairs(points, (first, second) => Math.abs(second.x - first.x)));
-  const baseRadius = Math.min(
-    Math.max((spacing ?? Infinity) * 0.36, MIN_MARK_RADIUS),
-    MAX_MARK_RADIUS,
-  );
+  const gaps = pairs(points, (first, second) => Math.abs(second.x - first.x));
   const previousMarks = new Map<DoseMarkKind, DoseMark>();
   const marks: DoseMark[] = [];
-  for (const { kind, x, y } of points) {
-    const radius = kind === 'on_time' ? baseRadius : Math.max(baseRadius, MIN_EXCEPTION_RADIUS);
-    const minDistance = kind === 'on_time' ? radius / 2 : radius;
+  for (const [index, { kind, x, y }] of points.entries()) {
     const previous = previousMarks.get(kind);
+    const minDistance = kind === 'on_time' ? MIN_MARK_RADIUS / 2 : MIN_EXCEPTION_RADIUS;
     if (previous && Math.hypot(previous.x - x, previous.y - y) < minDistance) continue;
 
+    const nearbyGaps = gaps.slice(Math.max(index - NEIGHBOR_COUNT, 0), index + NEIGHBOR_COUNT);
+    const fittedRadius = (median(nearbyGaps) ?? Infinity) * RADIUS_PER_GAP;
+    const minRadius = kind === 'on_time' ? MIN_MARK_RADIUS : MIN_EXCEPTION_RADIUS;
+    const radius = Math.min(Math.max(fittedRadius, minRadius), MAX_MARK_RADIUS);
     const mark = { kind, x, y, radius };
     previousMarks.set(kind, mark);
     marks.push(mark);

@@ -1,4 +1,4 @@
-import { max, rollup } from 'd3-array';
+import { extent, rollup } from 'd3-array';
 import { scaleLinear } from 'd3-scale';
 import { isDateInRange } from '../dates/index.ts';
 import type { DoseHistoryEntry } from '../doseLogging/index.ts';
@@ -28,6 +28,9 @@ import {
   type StepHistory,
 } from './steps.ts';
 import { createTimeScale } from './timeAxis.ts';
+
+// Keeps a single level off the top edge.
+const MAX_LOWEST_LEVEL_FRACTION = 0.7;
 
 export interface StepChartInput extends StepHistory {
   medications: readonly Medication[];
@@ -71,7 +74,10 @@ type Dose = Pick<DoseLevel, 'medicationId' | 'amountMg'>;
 function createAmountScale(doses: Dose[], bottom: number, top: number): (dose: Dose) => number {
   const scales = rollup(
     doses,
-    (group) => scaleLinear([0, max(group, (dose) => dose.amountMg) ?? 1], [bottom, top]),
+    (group) => {
+      const [minMg = 0, maxMg = 0] = extent(group, (dose) => dose.amountMg);
+      return scaleLinear([0, Math.max(maxMg, minMg / MAX_LOWEST_LEVEL_FRACTION)], [bottom, top]);
+    },
     (dose) => dose.medicationId,
   );
   return ({ medicationId, amountMg }) => scales.get(medicationId)?.(amountMg) ?? bottom;

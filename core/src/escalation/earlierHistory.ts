@@ -79,7 +79,10 @@ export function getEarlierLevelWrites(
   );
 }
 
-/** Saves the start weight in the profile and as a weigh-in. A correction replaces both. */
+/**
+ * Saves the start weight in the profile and as a weigh-in. Moving or clearing it does the same to
+ * its weigh-in. Another weight on another date is a second measurement, so the first one stays.
+ */
 export function getEarlierWeightWrites(
   stored: { untracked: UntrackedLevels; profile: Profile; weightEntries: readonly WeightEntry[] },
   { startWeightKg: weightKg, startWeightDate: date }: EarlierHistory,
@@ -89,21 +92,16 @@ export function getEarlierWeightWrites(
   if (weightKg === storedKg && (weightKg === null || date === profile.startWeightDate)) return [];
 
   const startWeightDate = weightKg === null ? null : date;
+  const isMovedOrCleared = weightKg === storedKg || weightKg === null;
+  const storedId =
+    profile.startWeightDate &&
+    getWeightEntryId({ date: profile.startWeightDate, source: 'manual' });
   const writes = weightEntries
-    .filter(
-      (entry) =>
-        entry.date === profile.startWeightDate &&
-        entry.weightKg === storedKg &&
-        entry.source === 'manual',
-    )
+    .filter((entry) => isMovedOrCleared && entry.id === storedId && entry.weightKg === storedKg)
     .map(({ id }) => toDeleteWrite('weightEntry', id))
     .concat(toSaveWrite('profile', { ...profile, startWeightKg: weightKg, startWeightDate }));
   if (weightKg === null) return writes;
 
   const entry = { date, weightKg, source: 'manual' } as const;
-  const id = getWeightEntryId(entry);
-  return [
-    ...writes.filter((write) => write.id !== id),
-    toSaveWrite('weightEntry', { ...entry, id }),
-  ];
+  return [...writes, toSaveWrite('weightEntry', { ...entry, id: getWeightEntryId(entry) })];
 }

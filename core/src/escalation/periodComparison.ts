@@ -60,16 +60,20 @@ function getWeightFigure({ weightChange }: DosePeriod, unitSystem: UnitSystem): 
   };
 }
 
+function getDoseFigure(period: DosePeriod): PeriodFigure {
+  if (period.isTracked && period.dueCount === 0)
+    return { value: 'No doses', label: period.status === 'current' ? 'yet' : 'were due' };
+  const label = period.isTracked ? 'doses logged' : 'before Evenstep';
+  return { value: formatLoggedOfDue(period), label };
+}
+
 /** Returns the weight, dose and side effect figures of a list row; none for a planned period. */
 export function listPeriodFigures(period: DosePeriod, unitSystem: UnitSystem): PeriodFigure[] {
   const { status, isTracked, weightChange, symptomDayCount } = period;
   if (status === 'planned') return [];
 
   const weightFigure = getWeightFigure(period, unitSystem);
-  const doseFigure = {
-    value: formatLoggedOfDue(period),
-    label: isTracked ? 'doses logged' : 'before Evenstep',
-  };
+  const doseFigure = getDoseFigure(period);
   if (!isTracked && symptomDayCount === 0)
     return weightChange ? [weightFigure, doseFigure] : [doseFigure];
   return [

@@ -66,11 +66,7 @@ export function formatTreatmentStatus(history: Omit<TreatmentHistory, 'doseLogs'
   if (pause) return `${dose} · paused since ${formatShortDate(pause.startDate, today)}`;
 
   const schedule = findNearestSchedule(history);
-  return [
-    dose,
-    schedule && formatSchedule(schedule),
-    `since ${formatShortDate(level.startDate, today)}`,
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  // Non-breaking spaces keep the date on one line.
+  const since = `since ${formatShortDate(level.startDate, today)}`.replaceAll(' ', '\u00A0');
+  return [dose, schedule && formatSchedule(schedule), since].filter(Boolean).join(' · ');
 }

@@ -3,7 +3,7 @@ import { openTab, pressButton, selectOption } from '../../support/pageActions.ts
 import type { Scene } from '../Scene.ts';
 
 const PRO_TAB = { email: 'pro@example.com', route: '/medication' };
-const TAB_HEIGHT = 2350;
+const TAB_HEIGHT = 2600;
 
 async function addEarlierDose(page: Page): Promise<void> {
   await pressButton(page, 'I started earlier');

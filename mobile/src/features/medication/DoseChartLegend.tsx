@@ -10,7 +10,7 @@ const LINE_PATH = `M0,${CENTER}H${SYMBOL_SIZE}`;
 
 function LegendItem({ label, children }: PropsWithChildren<{ label: string }>): ReactNode {
   return (
-    <Row gap="xs">
+    <Row gap="xs" style={{ marginRight: SPACING.sm }}>
       <Svg width={SYMBOL_SIZE} height={SYMBOL_SIZE}>
         {children}
       </Svg>
@@ -22,7 +22,7 @@ function LegendItem({ label, children }: PropsWithChildren<{ label: string }>): 
 /** Lists only what the chart shows. Screen readers get the chart's text equivalent instead. */
 export function DoseChartLegend({ chart }: { chart: StepChart }): ReactNode {
   return (
-    <Row wrap aria-hidden gap="none" style={{ columnGap: SPACING.sm + SPACING.xs }}>
+    <Row wrap aria-hidden gap="none">
       {MARK_KINDS.filter((kind) => chart.markPaths[kind]).map((kind) => (
         <LegendItem key={kind} label={DOSE_MARK_LABELS[kind]}>
           <DoseMarks

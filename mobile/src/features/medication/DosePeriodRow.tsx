@@ -16,7 +16,8 @@ import { useProfile } from '../session/index.ts';
 import { useToday } from '../time/index.ts';
 import type { NamedDosePeriod } from './medicationQueries.ts';
 
-const MIN_FIGURE_WIDTH = 76;
+// Fixed, so that the figures form columns across the rows.
+const FIGURE_WIDTHS = [84, 88, 74];
 
 interface DosePeriodRowProps {
   period: NamedDosePeriod;
@@ -40,8 +41,12 @@ export function DosePeriodRow({ period, showsMedication }: DosePeriodRowProps): 
       style={styles.row}
     >
       <Row>
-        <Row grow wrap gap="none" align="baseline" style={styles.heading}>
-          <AppText variant="heading" color={period.status === 'planned' ? 'mutedText' : 'text'}>
+        <Row grow wrap gap="none" align="baseline">
+          <AppText
+            variant="heading"
+            style={styles.title}
+            color={period.status === 'planned' ? 'mutedText' : 'text'}
+          >
             {title}
           </AppText>
           <Caption style={showsMedication && styles.fullWidth}>{dates}</Caption>
@@ -50,8 +55,8 @@ export function DosePeriodRow({ period, showsMedication }: DosePeriodRowProps): 
       </Row>
       {figures.length > 0 && (
         <Row wrap align="flex-start" gap="xs">
-          {figures.map(({ value, label }) => (
-            <Figure key={label} value={value} label={label} />
+          {figures.map((figure, index) => (
+            <Figure key={figure.label} {...figure} width={FIGURE_WIDTHS[index] ?? 0} />
           ))}
         </Row>
       )}
@@ -59,11 +64,10 @@ export function DosePeriodRow({ period, showsMedication }: DosePeriodRowProps): 
   );
 }
 
-/** Figures have equal widths, so that they form columns across the rows. */
-function Figure({ value, label }: PeriodFigure): ReactNode {
+function Figure({ value, label, width }: PeriodFigure & { width: number }): ReactNode {
   const { fontScale } = useWindowDimensions();
   return (
-    <Column gap="none" style={{ flexGrow: 1, flexBasis: MIN_FIGURE_WIDTH * fontScale }}>
+    <Column gap="none" style={{ flexGrow: 1, flexBasis: width * fontScale }}>
       <AppText variant="bodyStrong" style={styles.value}>
         {value}
       </AppText>
@@ -74,7 +78,7 @@ function Figure({ value, label }: PeriodFigure): ReactNode {
 
 const styles = StyleSheet.create({
   row: { paddingVertical: SPACING.sm + SPACING.xs, gap: SPACING.xs },
-  heading: { columnGap: SPACING.sm },
+  title: { marginRight: SPACING.sm },
   fullWidth: { width: '100%' },
   value: { fontSize: 15 },
 });

@@ -1,18 +1,30 @@
 import {
-  formatDayLabel,
+  countDaysBetween,
+  formatDate,
   getSiteLastUseDates,
   isSiteRecentlyUsed,
   suggestInjectionSite,
   type InjectionSite,
+  type LocalDate,
   type TreatmentHistory,
 } from '@evenstep/core';
 import { router } from 'expo-router';
 import Syringe from 'lucide-react-native/icons/syringe';
 import type { ReactNode } from 'react';
-import { Button, Caption, Card, CardHeader } from '../../design/index.ts';
+import { useWindowDimensions, View } from 'react-native';
+import { Button, Caption, Card, CardHeader, SPACING } from '../../design/index.ts';
 import type { SiteMarker } from '../doses/BodyFigure.tsx';
 import { SiteMap } from '../doses/SiteMap.tsx';
 import { useProfile } from '../session/index.ts';
+
+const MIN_PADDED_WIDTH = 360;
+const MAX_DAYS_WITHOUT_YEAR = 180;
+
+function formatLastUse(date: LocalDate, today: LocalDate): string {
+  if (date === today) return 'Today';
+  const isRecent = countDaysBetween(date, today) <= MAX_DAYS_WITHOUT_YEAR;
+  return formatDate(date, isRecent ? 'monthDay' : 'monthDayYear');
+}
 
 export function SitesCard({
   history: { doseLogs, today },
@@ -20,6 +32,7 @@ export function SitesCard({
   history: TreatmentHistory;
 }): ReactNode {
   const { enabledSites } = useProfile();
+  const isNarrow = useWindowDimensions().width < MIN_PADDED_WIDTH;
   const lastUseDates = getSiteLastUseDates({ doseLogs, date: today });
   const suggestedSite = suggestInjectionSite({ doseLogs, enabledSites });
 
@@ -33,9 +46,9 @@ export function SitesCard({
 
   function getCaptions(site: InjectionSite): string[] {
     const lastUseDate = lastUseDates[site];
-    const lastUse = lastUseDate ? formatDayLabel(lastUseDate, today) : 'Not used';
+    const lastUse = lastUseDate ? formatLastUse(lastUseDate, today) : 'Not used';
     if (!enabledSites.includes(site)) return lastUseDate ? ['Turned off', lastUse] : ['Turned off'];
-    return site === suggestedSite ? ['Suggested', lastUse] : [lastUse];
+    return site === suggestedSite ? ['Up next', lastUse] : [lastUse];
   }
 
   return (
@@ -52,8 +65,10 @@ export function SitesCard({
           />
         }
       />
-      <Caption>When you last used each site, as in a mirror.</Caption>
-      <SiteMap getMarker={getMarker} getCaptions={getCaptions} />
+      <Caption>Last use of each site, as in a mirror.</Caption>
+      <View style={isNarrow && { marginHorizontal: -SPACING.sm }}>
+        <SiteMap getMarker={getMarker} getCaptions={getCaptions} />
+      </View>
     </Card>
   );
 }
