@@ -19,6 +19,8 @@ const MIN_MARK_RADIUS = 1.5;
 const MIN_EXCEPTION_RADIUS = 2.5;
 const RADIUS_PER_GAP = 0.36;
 const NEIGHBOR_COUNT = 5;
+const DENSE_GAP = 1;
+const DENSE_MISSED_OFFSET = 5;
 
 export interface DoseMark {
   kind: DoseMarkKind;
@@ -26,6 +28,8 @@ export interface DoseMark {
   y: number;
   radius: number;
 }
+
+type MarkPoint = Omit<DoseMark, 'radius'>;
 
 interface PlottedDose extends Pick<DoseLevel, 'medicationId' | 'amountMg'> {
   kind: DoseMarkKind;
@@ -51,28 +55,32 @@ export function listPlottedDoses(input: {
     });
 }
 
+function fitMark(point: MarkPoint, gap: number): DoseMark {
+  // On the line, one hollow mark would hide weeks of logged doses.
+  if (point.kind === 'missed' && gap < DENSE_GAP)
+    return { ...point, y: point.y + DENSE_MISSED_OFFSET, radius: MIN_MARK_RADIUS };
+
+  const minRadius = point.kind === 'on_time' ? MIN_MARK_RADIUS : MIN_EXCEPTION_RADIUS;
+  return { ...point, radius: Math.min(Math.max(gap * RADIUS_PER_GAP, minRadius), MAX_MARK_RADIUS) };
+}
+
 /**
  * Sizes marks, given in date order, to their spacing, and omits one that another of its kind would
  * cover. Dense on-time marks merge into a thick line, on which the other kinds remain distinct.
  */
-export function fitDoseMarks(points: readonly Omit<DoseMark, 'radius'>[]): DoseMark[] {
+export function fitDoseMarks(points: readonly MarkPoint[]): DoseMark[] {
   const gaps = pairs(points, (first, second) => Math.abs(second.x - first.x));
-  const previousMarks = new Map<DoseMarkKind, DoseMark>();
-  const marks: DoseMark[] = [];
-  for (const [index, { kind, x, y }] of points.entries()) {
-    const previous = previousMarks.get(kind);
+  const previousPoints = new Map<DoseMarkKind, MarkPoint>();
+  return points.flatMap((point, index) => {
+    const { kind, x, y } = point;
+    const previous = previousPoints.get(kind);
     const minDistance = kind === 'on_time' ? MIN_MARK_RADIUS / 2 : MIN_EXCEPTION_RADIUS;
-    if (previous && Math.hypot(previous.x - x, previous.y - y) < minDistance) continue;
+    if (previous && Math.hypot(previous.x - x, previous.y - y) < minDistance) return [];
 
+    previousPoints.set(kind, point);
     const nearbyGaps = gaps.slice(Math.max(index - NEIGHBOR_COUNT, 0), index + NEIGHBOR_COUNT);
-    const fittedRadius = (median(nearbyGaps) ?? Infinity) * RADIUS_PER_GAP;
-    const minRadius = kind === 'on_time' ? MIN_MARK_RADIUS : MIN_EXCEPTION_RADIUS;
-    const radius = Math.min(Math.max(fittedRadius, minRadius), MAX_MARK_RADIUS);
-    const mark = { kind, x, y, radius };
-    previousMarks.set(kind, mark);
-    marks.push(mark);
-  }
-  return marks;
+    return fitMark(point, median(nearbyGaps) ?? Infinity);
+  });
 }
 
 /** Returns a triangle for a late dose, a diamond for an unscheduled one, and otherwise a circle. */

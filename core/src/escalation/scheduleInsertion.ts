@@ -44,6 +44,10 @@ export function insertStart(
   events: readonly ScheduleEvent[],
   start: ScheduleStart,
 ): ScheduleEvent[] {
+  const earlierEvents = events.filter(({ startDate }) => startDate < start.startDate);
+  // A dose on the date of a resumption is the first after the pause, not a delayed one.
+  if (isPause(earlierEvents.at(-1))) return [...events, start];
+
   const conflictingDate = findConflictingDate(history, events, start);
   if (!conflictingDate || conflictingDate < start.startDate) return [...events, start];
 

@@ -1,11 +1,14 @@
 import {
   canDeleteLevel,
   DOSE_CHANGE_REASON_LABELS,
+  formatDose,
   formatShortDate,
+  getPrescription,
   isSwitchLevel,
   MEDICAL_DISCLAIMER,
   toDeleteWrite,
   type DoseChangeReason,
+  type TreatmentHistory,
 } from '@evenstep/core';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -33,6 +36,11 @@ function ReasonField(): ReactNode {
   );
 }
 
+function formatCurrentDose(history: TreatmentHistory): string {
+  const { medication, level } = getPrescription(history, history.today);
+  return `Your dose now is ${medication.name} ${formatDose(level.amountMg)}.`;
+}
+
 export function LevelScreen(): ReactNode {
   const history = useTreatmentHistory();
   const level = useEditedRecord('doseLevel', useLocalSearchParams<{ id?: string }>().id);
@@ -55,6 +63,7 @@ export function LevelScreen(): ReactNode {
         )
       }
     >
+      {!level && <AppText color="mutedText">{formatCurrentDose(history)}</AppText>}
       <DoseAmountField
         key={medication.id}
         control={form.control}
@@ -77,7 +86,7 @@ export function LevelScreen(): ReactNode {
           control={form.control}
           name="startDate"
           label="Starting"
-          hint="A future date shows as planned. Logged doses don’t change."
+          hint="Past or future. Logged doses don’t change."
           {...bounds}
         />
       )}
