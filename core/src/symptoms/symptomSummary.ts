@@ -32,70 +32,74 @@ export interface SymptomSummary {
   byDaysSinceDose: DaysSinceDoseBucket[];
 }
 
-type Bucketer = (symptoms: readonly SymptomEntry[]) => DaysSinceDoseBucket[];
+interface ParsedSymptom {
+  key: string;
+  label: string;
+  severity: number;
+  day: number;
+  /** Into `DAYS_SINCE_DOSE_LABELS`; null before the first dose. */
+  bucketIndex: number | null;
+}
 
 /** Returns the same key for labels that differ only in case or spacing. */
 export function getSymptomKey(symptom: Pick<Symptom, 'type' | 'customText'>): string {
-  return getSymptomLabel(symptom).normalize('NFKC').replace(/\s+/g, ' ').toLowerCase();
+  const label = getSymptomLabel(symptom);
+  // Only typed text needs normalizing, which is slow.
+  return (symptom.customText ? label.normalize('NFKC').replace(/\s+/g, ' ') : label).toLowerCase();
 }
 
-function getSymptomDay(symptom: SymptomEntry): number {
-  return getLocalEpochDay(symptom.occurredAt, symptom.utcOffsetMinutes);
+const doseBisector = bisector((dose: { takenAtMs: number }) => dose.takenAtMs);
+
+function parseSymptoms({ symptoms, doseLogs }: SymptomHistory): ParsedSymptom[] {
+  const doses = doseLogs
+    .map((log) => ({ log, takenAtMs: Date.parse(log.takenAt) }))
+    .sort(
+      (first, second) =>
+        first.takenAtMs - second.takenAtMs ||
+        first.log.utcOffsetMinutes - second.log.utcOffsetMinutes,
+    );
+
+  function findBucketIndex({ occurredAt }: SymptomEntry, day: number): number | null {
+    const lastLog = doses[doseBisector.right(doses, Date.parse(occurredAt)) - 1]?.log;
+    if (!lastLog) return null;
+    // After westward travel, a symptom can have an earlier local date than the dose before it.
+    const dayCount = Math.max(day - getLocalEpochDay(lastLog.takenAt, lastLog.utcOffsetMinutes), 0);
+    return Math.min(dayCount, DAYS_SINCE_DOSE_LABELS.length - 1);
+  }
+
+  return symptoms.map((symptom) => {
+    const day = getLocalEpochDay(symptom.occurredAt, symptom.utcOffsetMinutes);
+    return {
+      key: getSymptomKey(symptom),
+      label: getSymptomLabel(symptom),
+      severity: symptom.severity,
+      day,
+      bucketIndex: findBucketIndex(symptom, day),
+    };
+  });
 }
 
-function getSeverity(symptom: SymptomEntry): number {
+function getSeverity(symptom: ParsedSymptom): number {
   return symptom.severity;
 }
 
-/** Sorts `doseLogs` once and returns a function that buckets any list of symptoms. */
-function createBucketer(doseLogs: SymptomHistory['doseLogs']): Bucketer {
-  const doses = doseLogs
-    .map((log) => ({
-      takenAtMs: Date.parse(log.takenAt),
-      day: getLocalEpochDay(log.takenAt, log.utcOffsetMinutes),
-    }))
-    .sort((first, second) => first.takenAtMs - second.takenAtMs || first.day - second.day);
-  const doseBisector = bisector((dose: { takenAtMs: number }) => dose.takenAtMs);
-
-  const findBucketIndex = (symptom: SymptomEntry): number | null => {
-    const lastDose = doses[doseBisector.right(doses, Date.parse(symptom.occurredAt)) - 1];
-    if (!lastDose) return null;
-    // After westward travel, a symptom can have an earlier local date than the dose before it.
-    const dayCount = Math.max(getSymptomDay(symptom) - lastDose.day, 0);
-    return Math.min(dayCount, DAYS_SINCE_DOSE_LABELS.length - 1);
-  };
-
-  return (symptoms) => {
-    const symptomsByIndex = new Map(groups(symptoms, findBucketIndex));
-    return DAYS_SINCE_DOSE_LABELS.map((label, index) => {
-      const entries = symptomsByIndex.get(index) ?? [];
-      return {
-        label,
-        entryCount: entries.length,
-        meanSeverity: mean(entries, getSeverity) ?? null,
-      };
-    });
-  };
+function createBuckets(symptoms: ParsedSymptom[]): DaysSinceDoseBucket[] {
+  return DAYS_SINCE_DOSE_LABELS.map((label, index) => {
+    const entries = symptoms.filter(({ bucketIndex }) => bucketIndex === index);
+    return { label, entryCount: entries.length, meanSeverity: mean(entries, getSeverity) ?? null };
+  });
 }
 
-/** Returns the frequency and mean severity of all symptoms by calendar days since the last dose. */
-export function summarizeDaysSinceDose({
-  symptoms,
-  doseLogs,
-}: SymptomHistory): DaysSinceDoseBucket[] {
-  return createBucketer(doseLogs)(symptoms);
-}
-
-function listSummaries(symptoms: readonly SymptomEntry[], toBuckets: Bucketer): SymptomSummary[] {
-  const summaries = groups(symptoms, getSymptomKey).map(([key, entries]) => ({
+function createSummaries(symptoms: ParsedSymptom[]): SymptomSummary[] {
+  const summaries = groups(symptoms, ({ key }) => key).map(([key, entries]) => ({
     key,
     // Code unit order prefers a capitalized spelling and does not depend on the input order.
-    label: least(entries.map(getSymptomLabel)) ?? key,
+    label: least(entries.map(({ label }) => label)) ?? key,
     entryCount: entries.length,
-    dayCount: new Set(entries.map(getSymptomDay)).size,
+    dayCount: new Set(entries.map(({ day }) => day)).size,
     meanSeverity: mean(entries, getSeverity) ?? 0,
     worstSeverity: max(entries, getSeverity) ?? 0,
-    byDaysSinceDose: toBuckets(entries),
+    byDaysSinceDose: createBuckets(entries),
   }));
   return sort(
     summaries,
@@ -105,15 +109,15 @@ function listSummaries(symptoms: readonly SymptomEntry[], toBuckets: Bucketer): 
 }
 
 /** Returns one summary for each symptom, the most frequent first. */
-export function summarizeSymptoms({ symptoms, doseLogs }: SymptomHistory): SymptomSummary[] {
-  return listSummaries(symptoms, createBucketer(doseLogs));
+export function summarizeSymptoms(history: SymptomHistory): SymptomSummary[] {
+  return createSummaries(parseSymptoms(history));
 }
 
-/** Returns `summarizeSymptoms` and `summarizeDaysSinceDose` from one pass over `doseLogs`. */
-export function summarizeSymptomPatterns({ symptoms, doseLogs }: SymptomHistory): {
+/** Returns the result of `summarizeSymptoms`, and the buckets of all symptoms together. */
+export function summarizeSymptomPatterns(history: SymptomHistory): {
   summaries: SymptomSummary[];
   byDaysSinceDose: DaysSinceDoseBucket[];
 } {
-  const toBuckets = createBucketer(doseLogs);
-  return { summaries: listSummaries(symptoms, toBuckets), byDaysSinceDose: toBuckets(symptoms) };
+  const symptoms = parseSymptoms(history);
+  return { summaries: createSummaries(symptoms), byDaysSinceDose: createBuckets(symptoms) };
 }

@@ -3,7 +3,7 @@ import { createDoseLog, createSymptom } from '../../../test/factories.ts';
 import {
   getSeverityLabel,
   SEVERITIES,
-  summarizeDaysSinceDose,
+  summarizeSymptomPatterns,
   summarizeSymptoms,
 } from '../index.ts';
 
@@ -34,7 +34,7 @@ test('buckets one symptom by days since the dose', () => {
 });
 
 test('buckets all symptoms together', () => {
-  expect(summarizeDaysSinceDose({ symptoms, doseLogs })[1]).toEqual({
+  expect(summarizeSymptomPatterns({ symptoms, doseLogs }).byDaysSinceDose[1]).toEqual({
     label: '1',
     entryCount: 3,
     meanSeverity: 2,
@@ -48,7 +48,7 @@ test.each([
   ['weeks after the last dose', '2027-02-11T08:00:00Z', 0, '7+'],
   ['on an earlier local date after travel', '2027-01-11T09:30:00Z', -600, '0'],
 ])('buckets a symptom %s', (_title, occurredAt, utcOffsetMinutes, expectedLabel) => {
-  const buckets = summarizeDaysSinceDose({
+  const { byDaysSinceDose: buckets } = summarizeSymptomPatterns({
     symptoms: [createSymptom({ occurredAt, utcOffsetMinutes })],
     doseLogs,
   });
