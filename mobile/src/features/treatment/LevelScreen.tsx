@@ -13,7 +13,7 @@ import {
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
-import { Banner, Caption, ChipGroup, toChipOptions } from '../../design/index.ts';
+import { AppText, Banner, Caption, ChipGroup, toChipOptions } from '../../design/index.ts';
 import { DeleteButton, FormDateField, FormNoteField } from '../forms/index.ts';
 import { useEditedRecord } from '../session/index.ts';
 import { DoseAmountField } from '../treatmentFields/DoseAmountField.tsx';
