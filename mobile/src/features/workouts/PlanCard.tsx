@@ -24,7 +24,7 @@ export function PlanCard({ progress }: { progress: PlanProgress }): ReactNode {
           or choose a new one.
         </Caption>
       )}
-      <Button variant="text" label="Stop plan" onPress={stopPlan} />
+      {nextDay && <Button variant="text" label="Stop plan" onPress={stopPlan} />}
     </Card>
   );
 }
