@@ -33,8 +33,8 @@ export function createFoodTextSchema(
       name,
       barcode,
       grams: optionalSchema.pipe(grams),
-      proteinG: createDecimalSchema(decimalSeparator, 'Enter the protein, or 0.').pipe(proteinG),
-      kcal: createDecimalSchema(decimalSeparator, 'Enter the calories, or 0.').pipe(
+      proteinG: createDecimalSchema(decimalSeparator, 'Enter the protein.').pipe(proteinG),
+      kcal: createDecimalSchema(decimalSeparator, 'Enter the calories.').pipe(
         z.number().max(MAX_FOOD_KCAL, 'Enter at most 3,000 kcal.'),
       ),
       carbsG: zeroDefaultSchema.pipe(carbsG),

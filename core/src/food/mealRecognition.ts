@@ -3,7 +3,7 @@ import { createTextSchema } from '../records/index.ts';
 
 /** The base64 length of a 3 MB file. The phone's resized photos are far smaller. */
 export const MAX_MEAL_PHOTO_BASE64_LENGTH = 4_000_000;
-export const MAX_MEAL_DESCRIPTION_LENGTH = 1000;
+const MAX_MEAL_DESCRIPTION_LENGTH = 1000;
 
 /** The body of `POST /ai/meal-photo`. */
 export const mealPhotoRequestSchema = z.object({

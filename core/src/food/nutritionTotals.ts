@@ -62,6 +62,11 @@ export function calculateNutritionAverages(days: readonly Nutrients[]): Nutritio
   return { dayCount: days.length, ...mapNutrients((nutrient) => totals[nutrient] / days.length) };
 }
 
+/** Subtracts whole grams, so that the result and the displayed total add up to the target. */
+export function calculateRemainingProtein(totals: Nutrients, proteinTargetG: number): number {
+  return Math.max(proteinTargetG - roundNumber(totals.proteinG, 0), 0);
+}
+
 /** Returns whether each of the 3 days before `today` has a meal and under 60% of the target. */
 export function isLowIntake(input: {
   days: readonly Pick<DailyNutrition, 'date' | 'proteinG'>[];

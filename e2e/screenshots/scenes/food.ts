@@ -10,17 +10,6 @@ const PLATE_SVG = `<svg xmlns="http://www.w3.org/2000/svg" width="1600" height="
 const SALMON = { name: 'Baked salmon', grams: 140, kcal: 290, proteinG: 31, carbsG: 0, fatG: 17 };
 const RICE = { name: 'White rice', grams: 100, kcal: 130, proteinG: 2.7, carbsG: 28, fatG: 0.3 };
 const BROCCOLI = { name: 'Broccoli', grams: 80, kcal: 28, proteinG: 1.9, carbsG: 5.7, fatG: 0.3 };
-const SHAKE = {
-  barcode: '00012345678905',
-  name: 'Vanilla protein shake',
-  brand: 'Acme',
-  kcal: 49,
-  proteinG: 9.2,
-  carbsG: 1.5,
-  fatG: 0.9,
-  unit: 'ml',
-  servingSize: 325,
-};
 
 function stubRoute(page: Page, path: string, json: unknown, status = 200): Promise<unknown> {
   return page.route(`**${path}`, (route) => route.fulfill({ status, json }));
@@ -70,9 +59,10 @@ const PRO_SCENES: Scene[] = [
     name: 'food-product',
     route: '/meal/barcode',
     async preparePage(page) {
-      await stubRoute(page, '/food/barcode/*', SHAKE);
-      await enterText(page, 'Barcode number', SHAKE.barcode);
+      await enterText(page, 'Barcode number', '2000000000022');
       await pressButton(page, 'Look up');
+      await enterText(page, 'Amount (ml)', '');
+      await page.keyboard.type('165');
     },
   },
   { name: 'food-photo', route: '/meal/photo' },

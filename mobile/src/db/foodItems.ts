@@ -18,10 +18,12 @@ export function listMealItems(database: Database, mealId: string): FoodItem[] {
 
 /** Returns the items of the latest meals, newest first. */
 export function listRecentFoodItems(database: Database): FoodItem[] {
+  // CROSS JOIN fixes the join order, so SQLite walks the `eatenAt` index instead of sorting every item.
   return database
     .select(RECORD_SELECTION)
     .from(meals)
-    .innerJoin(foodItems, eq(foodItems.mealId, meals.id))
+    .crossJoin(foodItems)
+    .where(eq(foodItems.mealId, meals.id))
     .orderBy(desc(meals.eatenAt), foodItems.itemIndex)
     .limit(RECENT_ITEM_COUNT)
     .all();

@@ -1,4 +1,4 @@
-import { formatNumber, type LocalDate } from '@evenstep/core';
+import { calculateRemainingProtein, formatNumber, type LocalDate } from '@evenstep/core';
 import Plus from 'lucide-react-native/icons/plus';
 import Utensils from 'lucide-react-native/icons/utensils';
 import { useState, type ReactNode } from 'react';
@@ -48,6 +48,12 @@ export function FoodScreen(): ReactNode {
       <Card>
         <TargetProgress totals={totals} targets={targets} />
         <Row wrap>
+          {date === today && targets.proteinG !== null && (
+            <Statistic
+              label="Protein to go"
+              value={`${formatNumber(calculateRemainingProtein(totals, targets.proteinG))} g`}
+            />
+          )}
           <Statistic label="Carbs" value={`${formatNumber(totals.carbsG)} g`} />
           <Statistic label="Fat" value={`${formatNumber(totals.fatG)} g`} />
         </Row>

@@ -72,6 +72,15 @@ describe('the Food tab', () => {
     expect(screen.getByText('6 g')).toBeVisible();
   });
 
+  it.each([
+    [20.5, '89 g'],
+    [120, '0 g'],
+  ])('after %d g of protein shows %s to go', async (proteinG, expectedText) => {
+    await renderWithMeals('/food', [{ proteinG }]);
+
+    expect(screen.getByText(expectedText)).toBeVisible();
+  });
+
   it('dates a meal by the offset at which it was eaten', async () => {
     await renderWithMeals('/food', [
       { eatenAt: '2027-01-04T03:00:00.000Z', utcOffsetMinutes: -480 },

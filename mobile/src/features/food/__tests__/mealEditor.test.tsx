@@ -54,13 +54,13 @@ describe('manual entry', () => {
     const app = await openManualEntry();
     await pickDateTime('Time', '2027-01-04T10:00:00Z');
     await pressButton('Save meal');
-    expect(await screen.findByText('Enter the protein, or 0.')).toBeVisible();
+    expect(await screen.findByText('Enter the protein.')).toBeVisible();
 
     await enterText('Protein (g)', '6');
 
     expect(screen.getAllByRole('alert').map((alert) => alert.props.children)).toEqual([
       'Enter a name.',
-      'Enter the calories, or 0.',
+      'Enter the calories.',
       'This can’t be in the future.',
     ]);
     expect(app.listRecords('meal')).toEqual([]);

@@ -1,4 +1,9 @@
-import { createFoodTextSchema, formatFoodSummary, isFoodFlagged } from '@evenstep/core';
+import {
+  createFoodTextSchema,
+  formatFoodSummary,
+  isFoodFlagged,
+  type FoodDraft,
+} from '@evenstep/core';
 import { useState, type ReactNode } from 'react';
 import { Banner, Button, Card, ListRow, SPACING } from '../../../design/index.ts';
 import { useServices } from '../../../services/ServicesContext.ts';
@@ -22,6 +27,13 @@ export function FoodCard({ form, index, onRemove }: FoodCardProps): ReactNode {
   const [collapsedFood, setCollapsedFood] = useState(() =>
     onRemove ? createFoodTextSchema(decimalSeparator).safeParse(food).data : undefined,
   );
+  // Hiding the suggestions when a nutrient is typed would move that field under the user's finger.
+  const [hasSuggestions, setHasSuggestions] = useState(food.kcal === '');
+
+  function selectSuggestion(suggestion: FoodDraft): void {
+    copyFood(suggestion);
+    setHasSuggestions(false);
+  }
 
   if (collapsedFood) {
     return (
@@ -39,9 +51,7 @@ export function FoodCard({ form, index, onRemove }: FoodCardProps): ReactNode {
     <Card>
       {isFoodFlagged(food, decimalSeparator) && <Banner tone="warning" message={FLAG_MESSAGE} />}
       <FormTextField control={form.control} name={`foods.${index}.name`} label="Food name" />
-      {food.kcal === '' && food.proteinG === '' && (
-        <FoodSuggestions searchText={food.name} onSelect={copyFood} />
-      )}
+      {hasSuggestions && <FoodSuggestions searchText={food.name} onSelect={selectSuggestion} />}
       <AmountFields form={form} index={index} />
       <NutrientFields form={form} index={index} />
       {onRemove && (
