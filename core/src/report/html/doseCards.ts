@@ -98,9 +98,10 @@ function formatAdherenceHeadline({ adherence, history }: DoseSection): string {
 }
 
 export function formatAdherenceCard({ range }: Report, doses: DoseSection): CardText {
-  const { loggedCount, onTimeCount, lateCount, notLoggedDates } = doses.adherence;
-  const { unscheduledCount, longestIntervalDays } = doses.adherence;
+  const { loggedCount, onTimeCount, lateCount, notLoggedDates, longestIntervalDays } =
+    doses.adherence;
   const untrackedCount = doses.history.filter(({ status }) => status === 'untracked').length;
+  const unscheduledCount = doses.adherence.unscheduledCount - untrackedCount;
   const lastPause = doses.pauses.at(-1);
   // In a range of up to a year, a month and a day identify one date.
   const formatRangeDate = (date: LocalDate): string =>

@@ -9,17 +9,33 @@ import type { CardText } from './CardText.ts';
 import { formatAdherenceCard, formatCurrentDoseCard } from './doseCards.ts';
 import { formatWeightCard } from './weightCard.ts';
 
-function renderCard({ title, headline, lines }: CardText, width: number, rowWidth: number): Block {
-  const textWidth = width - 2 * (CARD_PADDING.horizontal + BORDER_WIDTH);
-  const headlineClass =
-    estimateTextWidth(headline, TEXT_STYLES.headline) <= textWidth ? 'headline' : 'smallHeadline';
+const MIN_HEADLINE_FONT_SIZE = 13;
+const HORIZONTAL_INSET = 2 * (CARD_PADDING.horizontal + BORDER_WIDTH);
+
+interface Card extends CardText {
+  widthPercent: number;
+  textWidth: number;
+}
+
+/** Returns the largest font size at which every headline fits on one line. */
+function getHeadlineFontSize(cards: Card[]): number {
+  const style = TEXT_STYLES.headline;
+  const scales = cards.map((card) => card.textWidth / estimateTextWidth(card.headline, style));
+  return Math.max(Math.floor(style.fontSize * Math.min(1, ...scales)), MIN_HEADLINE_FONT_SIZE);
+}
+
+function renderCard(card: Card, headlineFontSize: number): Block {
+  const { title, headline, lines, widthPercent, textWidth } = card;
   const details = renderParagraph(lines.filter(Boolean).join('\n'), textWidth);
   return {
-    content: markup`<div class="card" style="width:${roundNumber((width / rowWidth) * 100, 2)}%"><h2>${title}</h2><p class="${headlineClass}">${headline}</p>${details.content}</div>`,
+    content: markup`<div class="card" style="width:${widthPercent}%"><h2>${title}</h2><p class="headline" style="font-size:${headlineFontSize}px">${headline}</p>${details.content}</div>`,
     height:
       2 * (CARD_PADDING.vertical + BORDER_WIDTH) +
       TEXT_STYLES.body.lineHeight +
-      estimateTextHeight(headline, textWidth, TEXT_STYLES[headlineClass]) +
+      estimateTextHeight(headline, textWidth, {
+        ...TEXT_STYLES.headline,
+        fontSize: headlineFontSize,
+      }) +
       details.height,
   };
 }
@@ -27,15 +43,22 @@ function renderCard({ title, headline, lines }: CardText, width: number, rowWidt
 /** Returns null when the report has neither the dose nor the weight section. */
 export function renderSummaryCards(report: Report, width: number): Block | null {
   const { doses, weight } = report;
-  const cards = [
+  const columns = [
     doses && { text: formatCurrentDoseCard(report, doses), relativeWidth: 33 },
     weight && { text: formatWeightCard(weight, report.unitSystem), relativeWidth: 38 },
     doses && { text: formatAdherenceCard(report, doses), relativeWidth: 29 },
-  ].filter((card) => card !== null);
-  if (cards.length === 0) return null;
+  ].filter((column) => column !== null);
+  if (columns.length === 0) return null;
 
-  const unitWidth = (width - GAP * (cards.length - 1)) / sum(cards, (card) => card.relativeWidth);
-  const blocks = cards.map((card) => renderCard(card.text, card.relativeWidth * unitWidth, width));
+  const unitWidth =
+    (width - GAP * (columns.length - 1)) / sum(columns, (column) => column.relativeWidth);
+  const cards = columns.map(({ text, relativeWidth }) => ({
+    ...text,
+    widthPercent: roundNumber((100 * relativeWidth * unitWidth) / width, 2),
+    textWidth: relativeWidth * unitWidth - HORIZONTAL_INSET,
+  }));
+  const headlineFontSize = getHeadlineFontSize(cards);
+  const blocks = cards.map((card) => renderCard(card, headlineFontSize));
   return {
     content: markup`<div class="columns cards">${blocks.map((block) => block.content)}</div>`,
     height: GAP + (max(blocks, (block) => block.height) ?? 0),

@@ -23,20 +23,22 @@ export function formatWeightCard(weight: WeightSection, unitSystem: UnitSystem):
   const { baseline, heightCm, fivePercentDate, loss } = weight;
   const latest = weight.entries.at(-1);
 
-  function formatWeighIn({ weightKg, date }: WeightBaseline): string {
+  function formatWeighIn(label: string, { weightKg, date }: WeightBaseline): string {
     const bmi = calculateBmi({ weightKg, heightCm });
-    const details = [bmi && `BMI ${formatBmi(bmi)}`, date ? formatFullDate(date) : 'undated'];
-    const separator = unitSystem === 'metric' ? ', ' : ',\n';
-    const weightText = formatWithKilograms(formatWeight, weightKg, unitSystem);
-    return weightText + separator + details.filter(Boolean).join(', ');
+    const bmiText = bmi === null ? '' : `, BMI ${formatBmi(bmi)}`;
+    const valueText = formatWithKilograms(formatWeight, weightKg, unitSystem) + bmiText;
+    const dateText = date ? formatFullDate(date) : 'undated';
+    return unitSystem === 'metric'
+      ? `${label} ${valueText}, ${dateText}`
+      : `${label}, ${dateText}:\n${valueText}`;
   }
 
   return {
     title: 'Weight change',
     headline: formatHeadline(weight, unitSystem),
     lines: [
-      baseline && `Baseline ${formatWeighIn(baseline)}`,
-      latest && `Latest ${formatWeighIn(latest)}`,
+      baseline && formatWeighIn('Baseline', baseline),
+      latest && formatWeighIn('Latest', latest),
       fivePercentDate
         ? `5% loss first reached ${formatFullDate(fivePercentDate)}`
         : loss && '5% loss not reached',

@@ -11,7 +11,6 @@ export const TEXT_STYLES = {
   prose: { fontSize: 11.5, lineHeight: 15 },
   name: { fontSize: 15, lineHeight: 26, isBold: true },
   headline: { fontSize: 18, lineHeight: 24, isBold: true },
-  smallHeadline: { fontSize: 14, lineHeight: 24, isBold: true },
   title: { fontSize: 21, lineHeight: 26, isBold: true },
 } satisfies Record<string, TextStyle>;
 

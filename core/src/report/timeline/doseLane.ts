@@ -26,7 +26,7 @@ export function renderDoseMarks(kind: DoseMarkKind, path: string): Markup {
   return markup`<path d="${path}" fill="${fill}" stroke="${stroke}" stroke-width="1.3"/>`;
 }
 
-/** Draws separate lines, because print engines rasterize an SVG pattern. */
+/** Draws separate lines, because a print engine can rasterize an SVG pattern. */
 function renderHatching({ left, right, top, bottom }: Rectangle): Markup {
   // Each line is the part of `x + y = intercept` that is inside the rectangle.
   const lines = listNumbers(left + top, right + bottom, HATCH_SPACING).map((intercept) => {

@@ -16,6 +16,8 @@ const AXIS_LABEL_WIDTHS = { metric: 118, imperial: 132 };
 const LATEST_WEIGHT_LABEL_WIDTH = 34;
 const AXIS_HEIGHT = 17;
 
+const LEGEND_LABELS = { ...DOSE_MARK_LABELS, late: 'Over 2 days late' };
+
 function listLanes(report: Report, symptomLaneLimit: number): Lane[] {
   const { weight, doses, symptoms } = report;
   return [
@@ -31,7 +33,7 @@ function renderLegend({ doses, symptoms }: Report): Markup {
   );
   const items = DOSE_MARK_KINDS.filter((kind) => statuses.has(kind)).map((kind) => {
     const mark = renderDoseMarks(kind, createMarkPath({ kind, x: 5, y: 5, radius: 3.3 }));
-    return markup`<svg class="symbol" viewBox="0 0 10 10" width="10" height="10">${mark}</svg>${DOSE_MARK_LABELS[kind]}`;
+    return markup`<svg class="symbol" viewBox="0 0 10 10" width="10" height="10">${mark}</svg>${LEGEND_LABELS[kind]}`;
   });
   if (symptoms?.entries.length) items.push(markup`Bar height: severity 1–5`);
   return markup`${items.map((item) => markup`<span class="legend">${item}</span> `)}`;
