@@ -1,6 +1,6 @@
-export { buildReport, type Report } from './data/buildReport.ts';
+export { buildReport } from './data/buildReport.ts';
 export { countSectionRecords, type ReportRecords } from './data/reportRecords.ts';
-export { renderReportHtml, type ReportPrintOptions } from './html/reportDocument.ts';
+export { renderReportHtml } from './html/reportDocument.ts';
 export * from './paper.ts';
 export * from './reportFileName.ts';
 export * from './reportForm.ts';

@@ -6,14 +6,14 @@ import type { Table } from '../layout/table.ts';
 import type { PaperName } from '../paper.ts';
 import { createDoseHistoryTable } from '../tables/doseHistoryTable.ts';
 import { createPeriodTable } from '../tables/periodTable.ts';
-import { createSymptomLogTable, createSymptomSummaryTable } from '../tables/symptomTables.ts';
+import { createSymptomLogTable } from '../tables/symptomTables.ts';
 import { createHealthTable, createNutritionTable } from '../tables/weeklyTables.ts';
 import { createWeightTable } from '../tables/weightTable.ts';
 import { FOOTER_HEIGHT, renderPageFooter, renderPageHeader, REPORT_TITLE } from './pageFrame.ts';
 import { getPreviewWidth, renderStyleSheet } from './styleSheet.ts';
 import { layOutSummaryPage } from './summaryPage.ts';
 
-export interface ReportPrintOptions {
+interface ReportPrintOptions {
   paperName: PaperName;
   /** False when the print engine applies `PAGE_MARGIN_PT` itself. */
   hasCssMargins: boolean;

@@ -1,5 +1,4 @@
 import { countDaysInRange } from '../../dates/index.ts';
-import { formatNumber } from '../../numbers/index.ts';
 import type { Report } from '../data/buildReport.ts';
 import { NONE_RECORDED } from '../layout/blocks.ts';
 import { createTable, type Column, type Table } from '../layout/table.ts';

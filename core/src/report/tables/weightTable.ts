@@ -50,7 +50,7 @@ export function createWeightTable(
       formatCell: ({ weightKg }) => formatWithKilograms(formatWeight, weightKg, unitSystem),
     },
     { title: 'Change from baseline', relativeWidth: 26, formatCell: formatChange },
-    { title: 'BMI', relativeWidth: 13, formatCell: formatEntryBmi },
+    ...(heightCm === null ? [] : [{ title: 'BMI', relativeWidth: 13, formatCell: formatEntryBmi }]),
     { title: 'Source', relativeWidth: 21, formatCell: ({ source }) => SOURCE_LABELS[source] },
   ];
   const isWeekly = entries.length > MAX_DAILY_ROW_COUNT;

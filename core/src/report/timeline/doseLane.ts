@@ -20,6 +20,7 @@ const MARK_COLORS: Record<DoseMarkKind, { fill: string; stroke: string }> = {
 
 const HATCH_SPACING = 6;
 const MAX_NAME_WIDTH = 110;
+const LABEL_ROWS_HEIGHT = 3 * FONT_SIZE;
 
 export function renderDoseMarks(kind: DoseMarkKind, path: string): Markup {
   const { fill, stroke } = MARK_COLORS[kind];
@@ -53,7 +54,7 @@ function renderDoseLane(doses: DoseSection, range: DateRange, plot: Rectangle): 
   });
   const [firstSegment, ...laterSegments] = chart.segments;
   const dividers = laterSegments.map(
-    ({ left }) => `M${left},${plot.top + FONT_SIZE + 3}V${plot.bottom}`,
+    ({ left }) => `M${left},${plot.top + LABEL_ROWS_HEIGHT}V${plot.bottom}`,
   );
 
   return markup`${[

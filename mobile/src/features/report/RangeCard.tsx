@@ -38,7 +38,9 @@ export function RangeCard({ control, context, range }: RangeCardProps): ReactNod
           <FormDateField control={control} name="endDate" label="Last day" maximumDate={today} />
         </>
       )}
-      {range.startDate <= range.endDate && <AppText>{formatReportPeriod(range)}</AppText>}
+      {range.startDate <= range.endDate && (
+        <AppText variant="captionStrong">{formatReportPeriod(range)}</AppText>
+      )}
     </Card>
   );
 }

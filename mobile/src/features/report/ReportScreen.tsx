@@ -1,41 +1,19 @@
-import { createReportFormSchema, getDefaultReportFormValues, getReportRange } from '@evenstep/core';
-import { zodResolver } from '@hookform/resolvers/zod';
 import FileText from 'lucide-react-native/icons/file-text';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
 import { Keyboard } from 'react-native';
-import { Banner, Button } from '../../design/index.ts';
-import { StackScreen, useDiscardGuard } from '../navigation/index.ts';
+import { AppText, Banner, Button } from '../../design/index.ts';
+import { StackScreen } from '../navigation/index.ts';
 import { useProGate } from '../pro/useProGate.ts';
-import { useProfile, useQuery } from '../session/index.ts';
-import { useToday } from '../time/index.ts';
-import { useCreatedReport } from './CreatedReportContext.ts';
 import { RangeCard } from './RangeCard.tsx';
-import { patientNameSetting, rangeContextQuery } from './reportQueries.ts';
 import { SectionsCard } from './SectionsCard.tsx';
 import { useCreateReport } from './useCreateReport.ts';
+import { useReportForm } from './useReportForm.ts';
 import { VisitCard } from './VisitCard.tsx';
 
 const FAILURE_MESSAGE = 'The PDF couldn’t be created. Check that your phone has free space.';
 
 export function ReportScreen(): ReactNode {
-  const context = useQuery(rangeContextQuery, useToday());
-  const { displayName } = useProfile();
-  const patientName = useQuery(patientNameSetting) ?? displayName ?? '';
-  const { control, handleSubmit } = useForm({
-    resolver: zodResolver(createReportFormSchema(context)),
-    defaultValues: getDefaultReportFormValues(patientName, context),
-  });
-  const [preset, startDate, endDate, questions] = useWatch({
-    control,
-    name: ['preset', 'startDate', 'endDate', 'questions'],
-  });
-  const range = getReportRange({ preset, startDate, endDate }, context);
-
-  const [createdReport] = useCreatedReport();
-  const typedQuestions = questions?.trim();
-  useDiscardGuard(Boolean(typedQuestions) && typedQuestions !== createdReport?.questions);
-
+  const { control, handleSubmit, context, range } = useReportForm();
   const requirePro = useProGate();
   const requireProOnMount = useEffectEvent(requirePro);
   useEffect(() => void requireProOnMount(), []);
@@ -61,6 +39,10 @@ export function ReportScreen(): ReactNode {
   );
   return (
     <StackScreen title="Provider report" footer={footer}>
+      <AppText color="mutedText">
+        A one-page summary for your prescriber, followed by your records. You’ll see it before you
+        share it.
+      </AppText>
       <RangeCard control={control} context={context} range={range} />
       <SectionsCard control={control} range={range} />
       <VisitCard control={control} />

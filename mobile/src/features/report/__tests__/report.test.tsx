@@ -140,6 +140,7 @@ describe('the period', () => {
 
     await pickDateTime('Last day', '2026-04-30T12:00:00Z');
 
+    await waitFor(() => expect(screen.queryByRole('alert')).toBeNull());
     expect((await createPdf(app)).text).toContain('Apr 2 – Apr 30, 2026 (29 days)');
   });
 });
