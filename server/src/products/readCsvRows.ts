@@ -4,7 +4,7 @@ import { pipeline } from 'node:stream/promises';
 import { CsvError, parse } from 'csv-parse';
 import { ImportError } from './ImportError.ts';
 
-export type CsvRow<Column extends string> = Record<Column, string>;
+type CsvRow<Column extends string> = Record<Column, string>;
 
 interface CsvOptions<Column extends string> {
   path: string;
@@ -41,6 +41,7 @@ export async function readCsvRows<const Column extends string>({
   const parser = parse({
     bom: true,
     trim: true,
+    record_delimiter: ['\r\n', '\n', '\r'],
     skip_empty_lines: true,
     skip_records_with_empty_values: true,
     max_record_size: MAX_ROW_LENGTH,
@@ -56,7 +57,8 @@ export async function readCsvRows<const Column extends string>({
     await pipeline(createReadStream(path), parser);
   } catch (cause) {
     if (!(cause instanceof ImportError || cause instanceof CsvError)) throw cause;
-    const message = `${basename(path)}, line ${parser.info.lines}: ${cause.message}`;
+    const prefix = cause instanceof CsvError ? 'expected complete comma-separated rows. ' : '';
+    const message = `${basename(path)}, line ${parser.info.lines}: ${prefix}${cause.message}`;
     throw new ImportError(message, { cause });
   }
   if (rowCount === 0) throw new ImportError(`${basename(path)} has no rows`);

@@ -69,8 +69,8 @@ it.each([
   expect(await readRecords(record)).toEqual({ products: [], skipReasons: [expectedReason] });
 });
 
-it('accepts a byte order mark, CRLF and a blank line', async () => {
-  const editText = (text) => `\uFEFF${text.replaceAll('\n', '\r\n')}\r\n`;
+it('accepts a byte order mark, mixed line endings and a blank line', async () => {
+  const editText = (text) => `\uFEFF${text.replace('\n', '\r\n')}\r\n`;
 
   expect((await readEditedFile('food.csv', editText)).products).toEqual([SKYR_PRODUCT]);
 });
@@ -96,6 +96,6 @@ it('names the line and value of a malformed number', async () => {
 
 it('rejects a file that ends within a row', async () => {
   await expect(readEditedFile('food_nutrient.csv', (text) => text.slice(0, -2))).rejects.toThrow(
-    /^food_nutrient.csv, line 6: Quote Not Closed/,
+    /^food_nutrient.csv, line 6: expected complete comma-separated rows/,
   );
 });
