@@ -38,7 +38,7 @@ export async function readCsvRows<const Column extends string>({
   const reportProgress = (): void =>
     onProgress(`${basename(path)}: ${rowCount.toLocaleString('en-US')} rows read`);
 
-  const parser = parse({
+  const parser = parse<CsvRow<string>>({
     bom: true,
     trim: true,
     record_delimiter: ['\r\n', '\n', '\r'],
@@ -46,7 +46,7 @@ export async function readCsvRows<const Column extends string>({
     skip_records_with_empty_values: true,
     max_record_size: MAX_ROW_LENGTH,
     columns: (header: string[]) => selectColumns(header, columns),
-    on_record(row: CsvRow<Column>) {
+    on_record(row) {
       onRow(row);
       if (++rowCount % PROGRESS_ROW_INTERVAL === 0) reportProgress();
       return null;

@@ -84,5 +84,7 @@ export async function readLatestRecords(options: ReadOptions): Promise<Candidate
       }
     },
   });
-  return new Map(candidatesByBarcode.values().map((candidate) => [candidate.fdcId, candidate]));
+  return new Map(
+    Array.from(candidatesByBarcode.values(), (candidate) => [candidate.fdcId, candidate]),
+  );
 }

@@ -1,4 +1,4 @@
-import { listBarcodeCandidates, MAX_NAME_LENGTH, normalizeBarcode } from '@evenstep/core';
+import { MAX_NAME_LENGTH, normalizeBarcode } from '@evenstep/core';
 import { ImportError } from './ImportError.ts';
 import type { Product } from './ProductStore.ts';
 
@@ -34,9 +34,9 @@ export function parseDateNumber(text: string): number | null {
   return /^\d{4}-\d{2}-\d{2}$/.test(text.trim()) ? Number(text.replaceAll('-', '')) : null;
 }
 
-/** Reads 8 digits as UPC-E only when they are not a valid EAN-8. */
+/** Reads 8 digits that start with 0 as UPC-E only when they are not a valid EAN-8. */
 export function parseBarcode(text: string): string | null {
-  return normalizeBarcode(text) ?? listBarcodeCandidates(text)[0] ?? null;
+  return normalizeBarcode(text) ?? (text.startsWith('0') ? normalizeBarcode(text, 'upc_e') : null);
 }
 
 export function parseServing(
