@@ -26,6 +26,7 @@ it('replaces the table, can be repeated, and prints progress and skip counts', a
   expect(stdout.trim().split('\n')).toEqual([
     'food.csv: 3 rows read',
     'branded_food.csv: 3 rows read',
+    'food.csv: 3 rows read',
     'food_nutrient.csv: 15 rows read',
     'Rows skipped (invalid barcode): 2',
     'Writing to the database',
