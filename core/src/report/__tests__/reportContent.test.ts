@@ -120,7 +120,7 @@ describe('the summary', () => {
 it('prints kg beside every weight in lb', () => {
   const text = renderText({ ...RECORDS, profile: [{ ...PROFILE, unitSystem: 'imperial' }] });
 
-  expect(text).toContain('Latest 198.4 lb (90.0 kg)');
+  expect(text).toContain('Latest, Jun 29, 2026: 198.4 lb (90.0 kg)');
   expect(text).not.toMatch(/\d lb(?! \([−+]?[\d.]+ kg\))/);
 });
 
