@@ -7,6 +7,8 @@ import type { Rectangle } from './labels.ts';
 import { createTimeScale } from './timeAxis.ts';
 
 const GRID_LINE_COUNT = 3;
+// Keeps the labels short in the minutes after a first dose.
+const MIN_AXIS_MG = 0.1;
 
 export interface LevelCurve {
   linePath: string;
@@ -26,7 +28,7 @@ export function createLevelCurve(input: {
   const { samples, range, plot, fontSize } = input;
   const { getDayX } = createTimeScale(range, plot);
   const endDay = toEpochDay(range.endDate);
-  const maxMg = max(samples, (sample) => sample.amountMg) || 1;
+  const maxMg = Math.max(max(samples, (sample) => sample.amountMg) ?? 0, MIN_AXIS_MG);
   const getY = scaleLinear([0, maxMg], [plot.bottom, plot.top + fontSize]).nice(GRID_LINE_COUNT);
   const createArea = area<LevelSample>()
     .x((sample) => getDayX(endDay + sample.dayOffset))

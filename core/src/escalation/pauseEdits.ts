@@ -21,9 +21,13 @@ export interface PauseText {
   resumeDate: LocalDate;
 }
 
-/** Returns the current or planned pause that no schedule ends. */
-export function findOpenPause({ schedules }: TreatmentHistory): DosePause | null {
-  return listPauses(schedules).find(({ endDate }) => endDate === null) ?? null;
+/** Returns today's pause, or else a planned one that no schedule ends. */
+export function findResumablePause({ schedules, today }: TreatmentHistory): DosePause | null {
+  return (
+    findPauseOnDate({ schedules, date: today }) ??
+    listPauses(schedules).find(({ endDate }) => endDate === null) ??
+    null
+  );
 }
 
 /** Returns the date on which a stored schedule would end a pause that starts on `startDate`. */

@@ -46,7 +46,7 @@ export function getScheduleDateBounds(
 }
 
 export function getResumeDateBounds(pause: DosePause, today: LocalDate): EditDateBounds {
-  return createDateBounds(today, { from: [pause.startDate] });
+  return createDateBounds(today, { from: [pause.startDate], through: [pause.endDate] });
 }
 
 /**

@@ -1,4 +1,4 @@
-import { findOpenPause, getResumeDateBounds } from '@evenstep/core';
+import { findResumablePause, getResumeDateBounds } from '@evenstep/core';
 import { Redirect } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { ScheduleForm } from './ScheduleForm.tsx';
@@ -6,7 +6,7 @@ import { useTreatmentHistory } from './useTreatmentHistory.ts';
 
 export function ResumeScreen(): ReactNode {
   const history = useTreatmentHistory();
-  const [pause] = useState(() => findOpenPause(history));
+  const [pause] = useState(() => findResumablePause(history));
   if (!pause) return <Redirect href="/treatment" />;
 
   return (

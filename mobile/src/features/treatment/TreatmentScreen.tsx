@@ -1,5 +1,5 @@
 import {
-  findOpenPause,
+  findResumablePause,
   formatShortDate,
   listTreatmentChanges,
   type TreatmentHistory,
@@ -23,20 +23,41 @@ import {
 import { StackScreen } from '../navigation/index.ts';
 import { useTreatmentHistory } from './useTreatmentHistory.ts';
 
+const OTHER_ACTIONS = [
+  {
+    Icon: ArrowLeftRight,
+    title: 'Switch medication',
+    subtitle: 'Your history stays in one place',
+    href: '/treatment/medication',
+  },
+  {
+    Icon: CalendarDays,
+    title: 'Change schedule',
+    subtitle: 'Another day, or how often',
+    href: '/treatment/schedule',
+  },
+  {
+    Icon: CalendarPlus,
+    title: 'I started earlier',
+    subtitle: 'Earlier doses and start weight',
+    href: '/started-earlier',
+  },
+] as const;
+
 function TreatmentActions({ history }: { history: TreatmentHistory }): ReactNode {
-  const openPause = findOpenPause(history);
+  const pause = findResumablePause(history);
   return (
     <Card style={{ paddingVertical: SPACING.sm }}>
       <DividedList>
-        {openPause && (
+        {pause && (
           <ListRow
             Icon={Play}
             title="Resume"
-            subtitle={`Paused from ${formatShortDate(openPause.startDate, history.today)}`}
+            subtitle={`Paused from ${formatShortDate(pause.startDate, history.today)}`}
             onPress={() => router.navigate('/treatment/resume')}
           />
         )}
-        {!openPause && (
+        {!pause && (
           <ListRow
             Icon={Pause}
             title="Pause"
@@ -44,24 +65,9 @@ function TreatmentActions({ history }: { history: TreatmentHistory }): ReactNode
             onPress={() => router.navigate('/treatment/pause')}
           />
         )}
-        <ListRow
-          Icon={ArrowLeftRight}
-          title="Switch medication"
-          subtitle="Your history stays in one place"
-          onPress={() => router.navigate('/treatment/medication')}
-        />
-        <ListRow
-          Icon={CalendarDays}
-          title="Change schedule"
-          subtitle="Another day, or how often"
-          onPress={() => router.navigate('/treatment/schedule')}
-        />
-        <ListRow
-          Icon={CalendarPlus}
-          title="I started earlier"
-          subtitle="Earlier doses and start weight"
-          onPress={() => router.navigate('/started-earlier')}
-        />
+        {OTHER_ACTIONS.map(({ href, ...rowProps }) => (
+          <ListRow key={href} {...rowProps} onPress={() => router.navigate(href)} />
+        ))}
       </DividedList>
     </Card>
   );

@@ -128,6 +128,14 @@ it('shows neither an estimate nor sites for a tablet', async () => {
   expect(screen.queryByText(/^(Estimated level|Injection sites)$/)).toBeNull();
 });
 
+it('opens the paywall from the provider report row for a free user', async () => {
+  await renderMedicationTab();
+
+  await pressButton('Provider report, Pro');
+
+  expect(await screen.findByRole('button', { name: /^Restore/ })).toBeVisible();
+});
+
 describe('the site map', () => {
   it('dates each site from 12 earlier Mondays', async () => {
     const doseLog = [...INJECTION_SITES, ...INJECTION_SITES].flatMap((site, week) =>

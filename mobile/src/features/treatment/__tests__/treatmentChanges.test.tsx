@@ -96,6 +96,19 @@ describe('pause', () => {
     expect(screen.getByText('3-week streak')).toBeVisible();
   });
 
+  it('resumes before its planned end', async () => {
+    const doseSchedule = [
+      ...PAUSED.doseSchedule,
+      createWeeklySchedule({ startDate: '2027-03-01' }),
+    ];
+    await openTreatmentForm(/^Resume, /, { doseSchedule });
+
+    await pressButton('Save');
+
+    expect(await screen.findByRole('button', { name: 'Resumed, Mondays, Jan 20' })).toBeVisible();
+    expect(screen.queryByText('Resuming')).toBeNull();
+  });
+
   it('is corrected and then deleted', async () => {
     const app = await openTreatmentForm('Paused, Supply, Jan 19', PAUSED);
 
