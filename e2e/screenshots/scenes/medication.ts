@@ -24,6 +24,8 @@ export const SCENES: Scene[] = [
     email: 'new@example.com',
     async preparePage(page) {
       await pressButton(page, 'Log dose');
+      // The first-dose celebration ignores a press in its first 500 ms.
+      await page.getByRole('button', { name: 'Continue' }).click({ delay: 700 });
       await openTab(page, 'Medication');
     },
   },

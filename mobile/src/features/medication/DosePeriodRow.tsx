@@ -55,8 +55,8 @@ export function DosePeriodRow({ period, showsMedication }: DosePeriodRowProps): 
       </Row>
       {figures.length > 0 && (
         <Row wrap align="flex-start" gap="xs">
-          {figures.map((figure, index) => (
-            <Figure key={figure.label} {...figure} width={FIGURE_WIDTHS[index] ?? 0} />
+          {FIGURE_WIDTHS.map((width, index) => (
+            <FigureColumn key={index} figure={figures[index]} width={width} />
           ))}
         </Row>
       )}
@@ -64,14 +64,14 @@ export function DosePeriodRow({ period, showsMedication }: DosePeriodRowProps): 
   );
 }
 
-function Figure({ value, label, width }: PeriodFigure & { width: number }): ReactNode {
+function FigureColumn({ figure, width }: { figure?: PeriodFigure; width: number }): ReactNode {
   const { fontScale } = useWindowDimensions();
   return (
     <Column gap="none" style={{ flexGrow: 1, flexBasis: width * fontScale }}>
       <AppText variant="bodyStrong" style={styles.value}>
-        {value}
+        {figure?.value}
       </AppText>
-      <Caption>{label}</Caption>
+      <Caption>{figure?.label}</Caption>
     </Column>
   );
 }
