@@ -1,61 +1,16 @@
-import { addDays } from '@evenstep/core';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import {
-  createDoseLevel,
-  createDoseLog,
-  createFoodItem,
-  createHealthDaily,
-  createMeal,
-  createMilestone,
   createProfile,
   createReportLog,
   createSymptom,
-  createWeeklySchedule,
-  createWeightEntry,
   enterText,
   pickDateTime,
   pressButton,
-  PRO_ENTITLEMENT,
-  renderApp,
   selectOption,
   setSwitch,
 } from '../../../../test/index.ts';
-
-const MONDAYS = Array.from({ length: 13 }, (_, index) => addDays('2026-04-06', index * 7));
-
-const RECORDS = {
-  profile: [createProfile({ displayName: 'Sam Lee', heightCm: 170 })],
-  doseSchedule: [createWeeklySchedule({ startDate: '2026-04-06' })],
-  doseLevel: [createDoseLevel({ startDate: '2026-04-06' })],
-  doseLog: MONDAYS.map((date) => createDoseLog({ id: date, takenAt: `${date}T09:00:00.000Z` })),
-  weightEntry: MONDAYS.map((date, index) => createWeightEntry({ date, weightKg: 95 - index / 4 })),
-  symptom: [createSymptom({ occurredAt: '2026-06-02T12:00:00.000Z', note: 'After the party' })],
-  meal: [createMeal({ id: 'meal-1', eatenAt: '2026-06-02T12:00:00.000Z' })],
-  foodItem: [createFoodItem()],
-  healthDaily: [createHealthDaily({ date: '2026-04-10', steps: 4200 })],
-  milestone: ['first_dose', 'streak_4', 'streak_12'].map((kind) => createMilestone({ kind })),
-};
-
-async function openReport({ records = {}, ...options } = {}) {
-  const app = await renderApp({
-    now: '2026-06-30T23:45:00Z',
-    records: { ...RECORDS, ...records },
-    account: { entitlement: PRO_ENTITLEMENT },
-    ...options,
-  });
-  await act(async () => router.push('/report'));
-  return app;
-}
-
-async function createPdf(app, buttonName = 'Create PDF') {
-  await pressButton(buttonName);
-  await screen.findByLabelText('Report preview');
-  const request = app.services.pdfPrinter.requests.at(-1);
-  return { ...request, text: request.html.replace(/(<[^>]+>|\s)+/g, ' ') };
-}
-
-afterEach(() => jest.restoreAllMocks());
+import { createPdf, openReport } from './reportActions.ts';
 
 it('acceptance 11: 90 days of data give a PDF with doses, weight and symptoms to share', async () => {
   const app = await openReport();
@@ -192,69 +147,5 @@ describe('the content', () => {
     await pressButton('Back');
 
     expect((await app.dialogs.findDialog()).title).toBe('Discard your changes?');
-  });
-});
-
-describe('printing', () => {
-  it.each([
-    ['US', 'letter'],
-    ['DE', 'a4'],
-  ])('in region %s uses %s paper', async (regionCode, expectedPaperName) => {
-    const app = await openReport({ locale: { regionCode } });
-
-    expect((await createPdf(app)).paperName).toBe(expectedPaperName);
-  });
-
-  it('shows progress, and offers a retry that keeps the questions', async () => {
-    const app = await openReport();
-    const printing = Promise.withResolvers();
-    const printPdf = jest
-      .spyOn(app.services.pdfPrinter, 'createPdf')
-      .mockReturnValueOnce(printing.promise);
-    await enterText(/^Questions/, 'Is this normal?');
-    await pressButton('Create PDF');
-    expect(await screen.findByRole('button', { name: 'Creating PDF…' })).toBeDisabled();
-    await waitFor(() => expect(printPdf).toHaveBeenCalled());
-
-    await act(async () => printing.reject(new Error('No space left on device')));
-
-    expect(await screen.findByText(/^The PDF couldn’t be created/)).toBeVisible();
-    expect(app.listRecords('reportLog')).toEqual([]);
-    expect((await createPdf(app, 'Try again')).text).toContain('Is this normal?');
-  });
-
-  it('opens no preview after the user has left', async () => {
-    const app = await openReport();
-    const printing = Promise.withResolvers();
-    const printPdf = jest
-      .spyOn(app.services.pdfPrinter, 'createPdf')
-      .mockReturnValueOnce(printing.promise);
-    await pressButton('Create PDF');
-    await waitFor(() => expect(printPdf).toHaveBeenCalled());
-    await pressButton('Back');
-
-    await act(async () => printing.resolve('file:///cache/report.pdf'));
-
-    expect(screen.queryByText('Period')).toBeNull();
-    expect(app.listRecords('reportLog')).toEqual([]);
-  });
-});
-
-describe('the Pro gate', () => {
-  it('opens the paywall for a free user, on arrival and on Create PDF', async () => {
-    const app = await openReport({ account: {} });
-    expect(await screen.findByRole('button', { name: 'Start trial' })).toBeVisible();
-
-    await pressButton('Back');
-    await pressButton('Create PDF');
-
-    expect(await screen.findByRole('button', { name: 'Start trial' })).toBeVisible();
-    expect(app.services.pdfPrinter.requests).toEqual([]);
-  });
-
-  it('accepts a cached entitlement offline', async () => {
-    const app = await openReport({ prepareServices: ({ network }) => network.goOffline() });
-
-    expect((await createPdf(app)).text).toContain('13 of 13 logged');
   });
 });
