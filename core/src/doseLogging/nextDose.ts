@@ -3,11 +3,12 @@ import {
   findLatestDoseLog,
   findPauseOnDate,
   getDoseOverview,
+  type TimedDoseLog,
   suggestInjectionSite,
   type DosePause,
 } from '../doses/index.ts';
 import type { DoseLog, InjectionSite, Medication } from '../records/index.ts';
-import { getPrescription, type DoseLoggingContext, type Prescription } from './treatment.ts';
+import { getPrescription, type Prescription, type Treatment } from './treatment.ts';
 
 export type NextDoseState = 'upcoming' | 'due' | 'overdue' | 'paused' | 'unscheduled';
 
@@ -27,8 +28,6 @@ export interface NextDose {
   lastMedication: Medication;
   /** `lastLog`, when it is dated today. */
   todayLog: DoseLog | null;
-  /** The logs of the same medication and amount as `lastLog`, itself included. */
-  sameAmountLogCount: number;
   pause: DosePause | null;
 }
 
@@ -49,9 +48,17 @@ function isSameDose(first: Dose, second: Dose): boolean {
   return first.medicationId === second.medicationId && first.amountMg === second.amountMg;
 }
 
-export function getNextDose(context: DoseLoggingContext, today: LocalDate): NextDose {
-  const { schedules, doseLogs } = context;
-  const { streak, nextDoseDate: date } = getDoseOverview({ schedules, doseLogs, today });
+export interface NextDoseContext extends Treatment {
+  enabledSites: readonly InjectionSite[];
+  /** The time of every log. */
+  doseTimes: readonly TimedDoseLog[];
+  /** At least the latest log, and the latest log at each site. */
+  doseLogs: DoseLog[];
+}
+
+export function getNextDose(context: NextDoseContext, today: LocalDate): NextDose {
+  const { schedules, doseTimes, doseLogs } = context;
+  const { streak, nextDoseDate: date } = getDoseOverview({ schedules, doseLogs: doseTimes, today });
   const pause = findPauseOnDate({ schedules, date: today });
   const current = getPrescription(context, today);
   const next = date !== null && date > today ? getPrescription(context, date) : current;
@@ -73,7 +80,6 @@ export function getNextDose(context: DoseLoggingContext, today: LocalDate): Next
       context.medications.find(({ id }) => id === lastLog?.medicationId) ?? current.medication,
     // After westward travel, the last log can be dated after today.
     todayLog: lastLogDate !== null && lastLogDate >= today ? lastLog : null,
-    sameAmountLogCount: lastLog ? doseLogs.filter((log) => isSameDose(log, lastLog)).length : 0,
     pause,
   };
 }

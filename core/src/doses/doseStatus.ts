@@ -16,7 +16,7 @@ export interface DoseMatches {
   unscheduledLogIds: string[];
 }
 
-export interface DoseOverview extends DoseMatches {
+export interface DoseOverview {
   streak: number;
   nextDoseDate: LocalDate | null;
 }
@@ -99,11 +99,10 @@ export function getNextDoseDate(history: DoseHistory): LocalDate | null {
   return findNextDoseDate(matchSlots(history), history.schedules);
 }
 
-/** Returns the matches, the streak and the next dose date from one matching pass. */
+/** Returns the streak and the next dose date from one matching pass. */
 export function getDoseOverview(history: DoseHistory): DoseOverview {
   const matching = matchSlots(history);
   return {
-    ...toDoseMatches(matching),
     streak: countStreakWeeks(matching),
     nextDoseDate: findNextDoseDate(matching, history.schedules),
   };

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import { afterEach, expect, test, vi } from 'vitest';
 import { addDays } from '../../dates/index.ts';
-import { getDoseOverview, listScheduledDates } from '../index.ts';
+import { getDoseOverview, matchDoseLogs, listScheduledDates } from '../index.ts';
 
 const RUN_OPTIONS = { seed: 20270104, numRuns: 300 };
 const FIRST_DATE = '2027-02-15';
@@ -38,9 +38,13 @@ function shuffleArbitrary(items) {
 
 afterEach(() => vi.unstubAllEnvs());
 
+function evaluateHistory(history) {
+  return { ...matchDoseLogs(history), ...getDoseOverview(history) };
+}
+
 test('each log matches exactly one date or is unscheduled', () => {
   const property = fc.property(historyArbitrary, (history) => {
-    const { scheduledDoses, unscheduledLogIds } = getDoseOverview(history);
+    const { scheduledDoses, unscheduledLogIds } = evaluateHistory(history);
     const ids = [...scheduledDoses.flatMap((dose) => dose.doseLogId ?? []), ...unscheduledLogIds];
     expect(ids.sort()).toEqual(history.doseLogs.map((log) => log.id).sort());
   });
@@ -49,7 +53,7 @@ test('each log matches exactly one date or is unscheduled', () => {
 
 test('each scheduled date through today is listed once', () => {
   const property = fc.property(historyArbitrary, (history) => {
-    const dates = getDoseOverview(history).scheduledDoses.map((dose) => dose.date);
+    const dates = evaluateHistory(history).scheduledDoses.map((dose) => dose.date);
     const range = { startDate: FIRST_DATE, endDate: history.today };
     expect(dates.filter((date) => date <= history.today)).toEqual(
       listScheduledDates({ ...history, range }),
@@ -67,7 +71,7 @@ test('the order of schedules and logs does not change the result', () => {
     }),
   );
   const property = fc.property(pairArbitrary, ({ history, schedules, doseLogs }) => {
-    expect(getDoseOverview({ ...history, schedules, doseLogs })).toEqual(getDoseOverview(history));
+    expect(evaluateHistory({ ...history, schedules, doseLogs })).toEqual(evaluateHistory(history));
   });
   return fc.assert(property, RUN_OPTIONS);
 });
@@ -80,10 +84,10 @@ test('the time zone of the device does not change the result', () => {
   );
   const property = fc.property(historyArbitrary, timeZoneArbitrary, (history, timeZone) => {
     vi.stubEnv('TZ', 'UTC');
-    const expected = getDoseOverview(history);
+    const expected = evaluateHistory(history);
     vi.stubEnv('TZ', timeZone);
     expect(new Date(FIRST_DATE).getTimezoneOffset()).not.toBe(0);
-    expect(getDoseOverview(history)).toEqual(expected);
+    expect(evaluateHistory(history)).toEqual(expected);
   });
   return fc.assert(property, RUN_OPTIONS);
 });

@@ -1,7 +1,7 @@
 import { toRecordChanges } from '@evenstep/core';
 import { createDoseLog, createSymptom, createWeightEntry } from '@evenstep/core/test';
 import { createTestDatabase } from '../../../test/database.ts';
-import { listDoseTimesFrom } from '../doseTimes.ts';
+import { listDoseTimesFrom } from '../doseLogs.ts';
 import { listSymptomsInRange } from '../symptoms.ts';
 import { storeChanges } from '../syncState.ts';
 import { listWeightEntriesInRange } from '../weightEntries.ts';

@@ -157,6 +157,7 @@ CREATE TABLE `dose_logs` (
 --> statement-breakpoint
 CREATE INDEX `dose_logs_unsynced` ON `dose_logs` (`updated_at`) WHERE (is_pending = 1 or rejection_reason is not null);--> statement-breakpoint
 CREATE INDEX `dose_logs_taken_at` ON `dose_logs` (`taken_at`);--> statement-breakpoint
+CREATE INDEX `dose_logs_site` ON `dose_logs` (`site`,`taken_at`);--> statement-breakpoint
 CREATE TABLE `dose_schedules` (
 	`id` text PRIMARY KEY NOT NULL,
 	`updated_at` text NOT NULL,

@@ -62,5 +62,6 @@ export const doseLogs = sqliteTable(
   (table) => [
     createUnsyncedIndex('dose_logs', table),
     index('dose_logs_taken_at').on(table.takenAt),
+    index('dose_logs_site').on(table.site, table.takenAt),
   ],
 );

@@ -24,8 +24,10 @@ import {
   SPACING,
   useColors,
 } from '../../design/index.ts';
+import { useQuery } from '../session/index.ts';
 import { useTimeFormat } from '../time/index.ts';
 import { DoseHeadline } from './DoseHeadline.tsx';
+import { doseCountQuery } from './doseQueries.ts';
 import { NewLevelBanner } from './NewLevelBanner.tsx';
 import { openDoseSheet } from './openDoseSheet.ts';
 
@@ -40,7 +42,8 @@ export function LoggedDoseCard({ log, nextDose, onUndo }: LoggedDoseCardProps): 
   const colors = useColors();
   const { formatClockTime } = useTimeFormat();
   const { name } = nextDose.lastMedication;
-  const countText = `${formatCount(nextDose.sameAmountLogCount, 'dose')} at ${formatDose(log.amountMg)} so far`;
+  const doseCount = useQuery(doseCountQuery, log.medicationId, log.amountMg);
+  const countText = `${formatCount(doseCount, 'dose')} at ${formatDose(log.amountMg)} so far`;
 
   return (
     <Card>

@@ -1,11 +1,27 @@
-import { getNextDose, listDoseHistory, type LocalDate } from '@evenstep/core';
+import { getNextDose, listDoseHistory, type LocalDate, type NextDoseContext } from '@evenstep/core';
+import { countDoseLogsOfAmount, listDoseTimes, listLatestDoseLogs } from '../../db/doseLogs.ts';
+import { getProfile } from '../../db/profiles.ts';
 import { defineQuery } from '../../db/query.ts';
 import { listRecords } from '../../db/records.ts';
-import { doseLoggingQuery } from '../../db/treatment.ts';
+import { treatmentQuery } from '../../db/treatment.ts';
+import type { Database } from '../../services/databaseFiles/DatabaseFiles.ts';
 
-export const nextDoseQuery = defineQuery(doseLoggingQuery.sources, (database, today: LocalDate) =>
-  getNextDose(doseLoggingQuery.loadResult(database), today),
+/** Reads whole rows only for the latest logs, so that a long history adds little time. */
+export function readOneTapContext(database: Database): NextDoseContext {
+  return {
+    ...treatmentQuery.loadResult(database),
+    enabledSites: getProfile(database).enabledSites,
+    doseTimes: listDoseTimes(database),
+    doseLogs: listLatestDoseLogs(database),
+  };
+}
+
+export const nextDoseQuery = defineQuery(
+  [...treatmentQuery.sources, 'doseLog', 'profile'],
+  (database, today: LocalDate) => getNextDose(readOneTapContext(database), today),
 );
+
+export const doseCountQuery = defineQuery(['doseLog'], countDoseLogsOfAmount);
 
 export const doseHistoryQuery = defineQuery(
   ['medication', 'doseSchedule', 'doseLog'],

@@ -7,7 +7,8 @@ import {
 } from '@evenstep/core';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { AccessibilityInfo } from 'react-native';
-import { doseLoggingQuery } from '../../db/treatment.ts';
+import { listDoseTimes } from '../../db/doseLogs.ts';
+import { findRecord, listRecords } from '../../db/records.ts';
 import { useDialogs } from '../../services/dialogs/useDialogs.ts';
 import { useServices } from '../../services/ServicesContext.ts';
 import { useSession, useWriteRecords } from '../session/index.ts';
@@ -31,7 +32,13 @@ export function useDoseLogWriter(): DoseLogWriter {
 
   return {
     async confirmRepeatedDose(newLog) {
-      const lastLog = findConflictingDoseLog({ ...doseLoggingQuery.loadResult(database), newLog });
+      const schedules = listRecords(database, 'doseSchedule');
+      const conflict = findConflictingDoseLog({
+        schedules,
+        doseLogs: listDoseTimes(database),
+        newLog,
+      });
+      const lastLog = conflict && findRecord(database, 'doseLog', conflict.id);
       if (!lastLog) return true;
       return dialogs.confirmAction({
         title: 'Log another dose?',

@@ -1,9 +1,9 @@
 import { createDefaultDoseLog } from '@evenstep/core';
 import { randomUUID } from 'expo-crypto';
 import { useRef } from 'react';
-import { doseLoggingQuery } from '../../db/treatment.ts';
 import { useServices } from '../../services/ServicesContext.ts';
 import { useSession } from '../session/index.ts';
+import { readOneTapContext } from './doseQueries.ts';
 import { useDoseLogWriter } from './useDoseLogWriter.ts';
 
 const DOUBLE_TAP_INTERVAL_MS = 2000;
@@ -20,7 +20,7 @@ export function useOneTapDose(): () => Promise<string | null> {
 
   return async () => {
     const now = getNow();
-    const context = doseLoggingQuery.loadResult(database);
+    const context = readOneTapContext(database);
     const wasJustLogged = context.doseLogs.some(
       ({ takenAt }) => Math.abs(now.getTime() - Date.parse(takenAt)) < DOUBLE_TAP_INTERVAL_MS,
     );

@@ -5,7 +5,7 @@ import {
   type ChartRangePreset,
   type LocalDate,
 } from '@evenstep/core';
-import { listDoseTimesFrom } from '../../db/doseTimes.ts';
+import { listDoseTimesFrom } from '../../db/doseLogs.ts';
 import { defineQuery } from '../../db/query.ts';
 import { listLatestSymptoms, listSymptomsInRange } from '../../db/symptoms.ts';
 
