@@ -1,22 +1,12 @@
 import { expect, test } from '@playwright/test';
-import axios from 'axios';
-import { startDevServer, type DevServer } from '../../server/dev/startDevServer.ts';
-import { createTestDatabase, type TestDatabase } from '../../server/test/testDatabase.ts';
+import { startApiServer, type ApiServer } from '../support/apiServer.ts';
 import { runSimulation, type SimulationResult } from './runSimulation.ts';
 
 const SEED_COUNT = Number(process.env.SIMULATION_SEED_COUNT ?? 10);
 
 const clock = { nowMs: Date.parse('2027-01-10T12:00:00Z') };
 const results: SimulationResult[] = [];
-let database: TestDatabase;
-let server: DevServer;
-let lastCode: string;
-
-async function signInByEmail(email: string): Promise<string> {
-  const httpClient = axios.create({ baseURL: server.url, proxy: false });
-  await httpClient.post('/auth/email/request', { email });
-  return (await httpClient.post('/auth/email/verify', { email, code: lastCode })).data.token;
-}
+let server: ApiServer;
 
 function listWrittenRecords() {
   return results.flatMap(({ writesByKey, serverRecords }, seed) =>
@@ -30,25 +20,14 @@ function listWrittenRecords() {
 
 test.beforeAll(async () => {
   test.setTimeout(60_000 + SEED_COUNT * 10_000);
-  database = await createTestDatabase();
-  server = await startDevServer({
-    host: '127.0.0.1',
-    port: 0,
-    databaseUrl: database.url,
-    hasSampleAccounts: false,
-    getNow: () => new Date(clock.nowMs),
-    onSignInCode: (_email, code) => (lastCode = code),
-  });
+  server = await startApiServer(() => new Date(clock.nowMs));
   for (let seed = 0; seed < SEED_COUNT; seed++) {
-    const fetchToken = () => signInByEmail(`seed-${seed}@example.com`);
+    const fetchToken = () => server.fetchToken(`seed-${seed}@example.com`);
     results.push(await runSimulation({ seed, serverUrl: server.url, fetchToken, clock }));
   }
 });
 
-test.afterAll(async () => {
-  await server.close();
-  await database.drop();
-});
+test.afterAll(() => server.close());
 
 test('every phone converges on the records of the server', () => {
   for (const [seed, { recordsByPhone, serverRecords }] of results.entries()) {
