@@ -1,8 +1,6 @@
 import {
   createProfileFormSchema,
-  findConflictingWeight,
   findLatestWeight,
-  formatWeight,
   getChangedProfileFields,
   getNutritionTargets,
   toProfileFormText,
@@ -16,11 +14,11 @@ import { useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { getProfile } from '../../db/profiles.ts';
 import { listRecords } from '../../db/records.ts';
-import { useDialogs } from '../../services/dialogs/useDialogs.ts';
 import { useServices } from '../../services/ServicesContext.ts';
 import { useDiscardGuard } from '../navigation/index.ts';
 import { useSession, useUpdateProfile } from '../session/index.ts';
 import { useToday } from '../time/index.ts';
+import { useWeightConfirmation } from '../weight/useWeightConfirmation.ts';
 
 interface ProfileForm {
   form: UseFormReturn<ProfileFormText, unknown, ProfileEdits>;
@@ -34,7 +32,7 @@ export function useProfileForm(): ProfileForm {
   const { database } = useSession();
   const { decimalSeparator } = useServices().locale;
   const today = useToday();
-  const dialogs = useDialogs();
+  const confirmUnusualWeight = useWeightConfirmation();
   const updateProfile = useUpdateProfile();
 
   // Read once, so that a sync cannot change the units of text that is already typed.
@@ -60,14 +58,7 @@ export function useProfileForm(): ProfileForm {
   async function confirmStartWeight(edits: ProfileEdits): Promise<boolean> {
     const { startWeightKg: weightKg, startWeightDate: date } = edits;
     if (weightKg === null || date === null || weightKg === profile.startWeightKg) return true;
-    const nearest = findConflictingWeight({ weightEntries, baseline: null, date, weightKg });
-    if (!nearest) return true;
-    return dialogs.confirmAction({
-      title: `Start at ${formatWeight(weightKg, unitSystem)}?`,
-      message: `Your closest weigh-in is ${formatWeight(nearest.weightKg, unitSystem)}.`,
-      confirmLabel: 'Save',
-      cancelLabel: 'Edit',
-    });
+    return confirmUnusualWeight({ weightEntries, baseline: null, date, weightKg, unitSystem });
   }
 
   const submitForm = form.handleSubmit(async (edits) => {

@@ -1,7 +1,5 @@
 import {
   createEarlierHistorySchema,
-  findConflictingWeight,
-  formatWeight,
   getEarlierLevelWrites,
   getEarlierWeightWrites,
   toEarlierHistoryText,
@@ -14,10 +12,10 @@ import {
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { listRecords } from '../../db/records.ts';
-import { useDialogs } from '../../services/dialogs/useDialogs.ts';
 import { useServices } from '../../services/ServicesContext.ts';
 import { useProfile, useSession } from '../session/index.ts';
 import { useStrengthConfirmation } from '../treatmentFields/useStrengthConfirmation.ts';
+import { useWeightConfirmation } from '../weight/useWeightConfirmation.ts';
 
 interface EarlierHistoryForm {
   form: UseFormReturn<EarlierHistoryText, unknown, EarlierHistory>;
@@ -31,7 +29,7 @@ export function useEarlierHistoryForm(
   const { decimalSeparator } = useServices().locale;
   const { database } = useSession();
   const profile = useProfile();
-  const dialogs = useDialogs();
+  const confirmUnusualWeight = useWeightConfirmation();
   const confirmStrength = useStrengthConfirmation();
   const options = { untracked, profile, decimalSeparator, today: history.today };
   const form = useForm({
@@ -45,17 +43,13 @@ export function useEarlierHistoryForm(
   }: EarlierHistory): Promise<boolean> {
     if (weightKg === null || weightKg === profile.startWeightKg) return true;
     const weightEntries = listRecords(database, 'weightEntry');
-    const nearest = findConflictingWeight({ weightEntries, baseline: null, date, weightKg });
-    const unitSystem = form.getValues('unitSystem');
-    return (
-      !nearest ||
-      dialogs.confirmAction({
-        title: `Did you start at ${formatWeight(weightKg, unitSystem)}?`,
-        message: `Your nearest weigh-in is ${formatWeight(nearest.weightKg, unitSystem)}.`,
-        confirmLabel: 'Yes, save it',
-        cancelLabel: 'Change it',
-      })
-    );
+    return confirmUnusualWeight({
+      weightEntries,
+      baseline: null,
+      date,
+      weightKg,
+      unitSystem: form.getValues('unitSystem'),
+    });
   }
 
   async function getWrites(answers: EarlierHistory): Promise<RecordWrite[] | null> {

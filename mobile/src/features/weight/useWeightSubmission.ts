@@ -1,7 +1,5 @@
 import {
-  findConflictingWeight,
   findWeightBaseline,
-  formatShortDate,
   formatWeight,
   getWeightEntryWrites,
   isStartWeightEntry,
@@ -14,7 +12,7 @@ import { getProfile } from '../../db/profiles.ts';
 import { listRecords } from '../../db/records.ts';
 import { useDialogs } from '../../services/dialogs/useDialogs.ts';
 import { useProfile, useSession, useWriteRecords } from '../session/index.ts';
-import { useToday } from '../time/index.ts';
+import { useWeightConfirmation } from './useWeightConfirmation.ts';
 
 /** Returns a function that asks the questions that an entry raises, and then saves it. */
 export function useWeightSubmission(
@@ -23,7 +21,7 @@ export function useWeightSubmission(
   const { database } = useSession();
   const profile = useProfile();
   const dialogs = useDialogs();
-  const today = useToday();
+  const confirmWeight = useWeightConfirmation();
   const writeRecords = useWriteRecords();
   const formatKg = (weightKg: number): string => formatWeight(weightKg, profile.unitSystem);
 
@@ -32,16 +30,7 @@ export function useWeightSubmission(
       ({ id }) => id !== editedEntry?.id,
     );
     const baseline = findWeightBaseline({ profile, weightEntries });
-    const nearest = findConflictingWeight({ ...input, weightEntries, baseline });
-    if (!nearest) return true;
-
-    const dateText = nearest.date ? `on ${formatShortDate(nearest.date, today)}` : 'at the start';
-    return dialogs.confirmAction({
-      title: `Is ${formatKg(input.weightKg)} right?`,
-      message: `It differs by more than 10% from ${formatKg(nearest.weightKg)} ${dateText}.`,
-      confirmLabel: 'Save',
-      cancelLabel: 'Go back',
-    });
+    return confirmWeight({ ...input, weightEntries, baseline, unitSystem: profile.unitSystem });
   }
 
   /** Resolves to null when the user cancels. */

@@ -66,8 +66,8 @@ describe('profile and goals', () => {
     await enterText('Start weight (kg)', '195');
     await pressButton('Save');
 
-    expect(await app.dialogs.findDialog()).toMatchObject({ title: 'Start at 195.0 kg?' });
-    await app.dialogs.answerDialog('Edit');
+    expect(await app.dialogs.findDialog()).toMatchObject({ title: 'Is 195.0 kg right?' });
+    await app.dialogs.answerDialog('Change it');
     expect(app.listRecords('profile')).toMatchObject([{ startWeightKg: null }]);
   });
 

@@ -93,8 +93,8 @@ describe('adding a weight', () => {
   });
 
   it.each([
-    ['Go back', 1],
-    ['Save', 2],
+    ['Change it', 1],
+    ['Yes, save it', 2],
   ])(
     'asks about a change above 10%%, and "%s" leaves %d entries',
     async (answer, expectedCount) => {
