@@ -80,13 +80,19 @@ export function createTimeAxis(input: TimeAxisInput): TimeAxis {
   const isSeparated = ([first, second]: [TimeTick, TimeTick]): boolean =>
     second.labelX - first.labelX >= (getWidth(first.label) + getWidth(second.label) + fontSize) / 2;
 
+  let rejectedDateCount = Infinity;
   for (let tickCount = MAX_TICK_COUNT; tickCount > 0; tickCount--) {
-    const ticks = listTickDates(range, tickCount).map((date, _index, dates): TimeTick => {
+    const dates = listTickDates(range, tickCount);
+    // Several values of `tickCount` give the same dates, which need no second layout.
+    if (dates.length === rejectedDateCount) continue;
+
+    const ticks = dates.map((date): TimeTick => {
       const x = scale.getX(date);
       const label = formatTick(date, dates, input);
       return { date, x, label, labelX: clampCenter(x, getWidth(label), plot) };
     });
     if (pairs(ticks).every(isSeparated)) return { ...scale, ticks };
+    rejectedDateCount = dates.length;
   }
   return { ...scale, ticks: [] };
 }
