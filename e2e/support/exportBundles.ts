@@ -1,13 +1,9 @@
 import { execFile } from 'node:child_process';
 import path from 'node:path';
-import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
 import { PROJECT_DIRECTORY } from './paths.ts';
 
-const EXPO_CLI_PATH = path.join(
-  fileURLToPath(import.meta.resolve('expo/package.json')),
-  '../bin/cli',
-);
+const EXPO_CLI_PATH = path.join(PROJECT_DIRECTORY, 'node_modules/expo/bin/cli');
 
 /** Runs `expo export` in `projectPath`, which is relative to the repository root. */
 export async function exportBundles(

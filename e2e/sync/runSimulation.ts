@@ -10,7 +10,7 @@ const CLOCK_OFFSETS_MS = [0, -MS_PER_DAY, MS_PER_DAY];
 
 const STEP_DURATION_MS = 1000;
 
-export interface PhoneWrite {
+interface PhoneWrite {
   phoneIndex: number;
   write: RecordWrite;
 }

@@ -8,7 +8,7 @@ export const REFERRAL_WINDOW_DAYS = 14;
 export const REFERRAL_REWARD_DAYS = 30;
 
 /** Removes the case, spaces and punctuation that come with a typed or pasted code. */
-export function normalizeReferralCode(text: string): string {
+function normalizeReferralCode(text: string): string {
   return text
     .normalize('NFKC')
     .toUpperCase()

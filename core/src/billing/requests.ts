@@ -9,7 +9,6 @@ export const purchaseRequestSchema = z.object({
   store: z.enum(BILLING_STORES),
   proof: opaqueTokenSchema,
 });
-export type PurchaseRequest = z.infer<typeof purchaseRequestSchema>;
 
 export const referralRedeemRequestSchema = z.object({ code: referralCodeSchema });
 

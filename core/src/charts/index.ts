@@ -1,5 +1,5 @@
 export * from './chartRange.ts';
-export { createMarkPath, DOSE_MARK_LABELS, type DoseMark, type DoseMarkKind } from './doseMarks.ts';
+export { createMarkPath, DOSE_MARK_LABELS, type DoseMarkKind } from './doseMarks.ts';
 export { estimateTextWidth, type ChartLabel, type Rectangle } from './labels.ts';
 export * from './levelCurve.ts';
 export * from './stepChart.ts';

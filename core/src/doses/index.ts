@@ -6,10 +6,5 @@ export * from './doseStatus.ts';
 export * from './injectionSites.ts';
 export type { DoseHistory, DoseStatus, TimedDoseLog } from './matching.ts';
 export * from './pauses.ts';
-export {
-  findScheduleInForce,
-  listScheduledDates,
-  sortSchedules,
-  type SchedulePattern,
-} from './schedules.ts';
+export { findScheduleInForce, listScheduledDates, sortSchedules } from './schedules.ts';
 export * from './sorting.ts';

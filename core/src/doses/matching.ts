@@ -18,7 +18,7 @@ export interface DoseHistory {
 }
 
 /** A scheduled date and its match, in epoch days. */
-export interface DoseSlot {
+interface DoseSlot {
   day: number;
   windowStartDay: number;
   status: DoseStatus;

@@ -9,8 +9,6 @@ export * from './medicationRemoval.ts';
 export * from './pauseEdits.ts';
 export * from './periodComparison.ts';
 export * from './periodLabels.ts';
-export type { PeriodStatistics } from './periodStatistics.ts';
-export type { PeriodWeightChange } from './periodWeight.ts';
 export * from './scheduleEdits.ts';
 export * from './treatmentHistory.ts';
 export * from './treatmentTimeline.ts';

@@ -73,7 +73,6 @@ export const milestoneSchema = z.object({
   achievedAt: instantSchema,
   shown: z.boolean(),
 });
-export type Milestone = SyncedRecord<typeof milestoneSchema>;
 
 /** The range of a created provider report, for "since the last report". */
 export const reportLogSchema = z.object({

@@ -7,7 +7,7 @@ import {
   type SyncedRecord,
 } from './fields.ts';
 
-export const PLAN_STATUSES = ['active', 'archived'] as const;
+const PLAN_STATUSES = ['active', 'archived'] as const;
 
 const REPS_MESSAGE = 'Enter a whole number of reps from 0 to 200.';
 

@@ -3,7 +3,7 @@ import { Chip } from './Chip.tsx';
 import { Field, type FieldProps } from './Field.tsx';
 import { Row } from './Flex.tsx';
 
-export interface ChipOption<Value> {
+interface ChipOption<Value> {
   value: Value;
   label: string;
   accessibilityLabel?: string;

@@ -2,13 +2,7 @@ export { AppText, Caption } from './AppText.tsx';
 export { Banner } from './Banner.tsx';
 export { Button } from './Button.tsx';
 export { Card, CardHeader } from './Card.tsx';
-export {
-  ChipGroup,
-  MultiChipGroup,
-  toChipOptions,
-  type ChipGroupProps,
-  type ChipOption,
-} from './ChipGroup.tsx';
+export { ChipGroup, MultiChipGroup, toChipOptions, type ChipGroupProps } from './ChipGroup.tsx';
 export { DividedList, Divider } from './Divider.tsx';
 export { EmptyState } from './EmptyState.tsx';
 export { Field, useInputBoxStyle, type FieldProps } from './Field.tsx';

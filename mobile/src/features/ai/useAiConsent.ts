@@ -1,7 +1,7 @@
 import { useDialogs } from '../../services/dialogs/useDialogs.ts';
 import { useAccount, useAccountRequest } from '../session/index.ts';
 
-export const AI_CONSENT_TEXT =
+const AI_CONSENT_TEXT =
   'Evenstep sends your meal photo, meal description or workout preferences to a third-party AI service to make a draft. Your name, email, doses, weight and health data are not sent.';
 
 interface AiConsent {

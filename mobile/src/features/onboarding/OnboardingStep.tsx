@@ -13,7 +13,7 @@ import {
   SPACING,
 } from '../../design/index.ts';
 
-export interface StepNavigation {
+interface StepNavigation {
   stepIndex: number;
   stepCount: number;
   goToPreviousStep: () => void;

@@ -1,4 +1,4 @@
-export type SharedFileType = 'pdf' | 'csv' | 'json';
+type SharedFileType = 'pdf' | 'csv' | 'json';
 
 /** Temporary files for the share sheet: reports and exports. */
 export interface SharedFiles {
