@@ -1,3 +1,5 @@
+import { sum } from 'd3-array';
+
 export interface Rectangle {
   left: number;
   right: number;
@@ -14,18 +16,44 @@ export interface ChartLabel {
 
 export type HorizontalBounds = Pick<Rectangle, 'left' | 'right'>;
 
-const NARROW_CHARACTERS = " .,:'’iIjl";
-const WIDE_CHARACTERS = 'mMwW%';
 const LABEL_MARGIN = 2;
 
-/** Returns an upper estimate for a bold sans-serif font, since SVG text cannot be measured here. */
-export function estimateTextWidth(text: string, fontSize: number): number {
-  let widthEm = 0;
-  for (const character of text) {
-    if (NARROW_CHARACTERS.includes(character)) widthEm += 0.3;
-    else widthEm += WIDE_CHARACTERS.includes(character) ? 0.9 : 0.62;
-  }
-  return widthEm * fontSize;
+// Upper bounds, in em, of the advance widths in Helvetica, Arial and Roboto.
+const WIDTH_CLASSES: [characters: string, widthEm: number][] = [
+  [" ijlI.,:;!'|’·", 0.28],
+  ['ftr()[]-', 0.35],
+  ['/\\"*', 0.44],
+  ['cksvxyz', 0.53],
+  ['abdeghnopqu0123456789JL$?_', 0.57],
+  ['ABEFKPSTVXYZ+−–=<>#&', 0.67],
+  ['CDGHNOQRUw', 0.78],
+  ['mMW%', 0.95],
+];
+const WIDTH_EM_BY_CHARACTER = new Map(
+  WIDTH_CLASSES.flatMap(([characters, widthEm]) =>
+    [...characters].map((character) => [character, widthEm] as const),
+  ),
+);
+// Latin, Greek, Cyrillic, CJK and Hangul glyphs fit an em square. Emoji and some scripts do not.
+const EM_SQUARE_PATTERN = /[ -\u052F\u3000-\u9FFF\uAC00-\uD7AF\uFF00-\uFFEF]/;
+const EM_SQUARE_WIDTH_EM = 1.05;
+const FALLBACK_WIDTH_EM = 1.6;
+const BOLD_WIDTH_FACTOR = 1.08;
+
+/** Returns an upper estimate, because core has no text engine to measure with. */
+export function estimateTextWidth(text: string, fontSize: number, isBold = false): number {
+  const widthEm = sum(
+    text,
+    (character) =>
+      WIDTH_EM_BY_CHARACTER.get(character) ??
+      (EM_SQUARE_PATTERN.test(character) ? EM_SQUARE_WIDTH_EM : FALLBACK_WIDTH_EM),
+  );
+  return widthEm * fontSize * (isBold ? BOLD_WIDTH_FACTOR : 1);
+}
+
+/** Assumes bold for every label, which also covers the app's typeface, the wider Manrope. */
+export function estimateLabelWidth(text: string, fontSize: number): number {
+  return estimateTextWidth(text, fontSize, true);
 }
 
 /** Returns the centre nearest to `x` at which `width` stays inside `bounds`. */
@@ -34,7 +62,7 @@ export function clampCenter(x: number, width: number, bounds: HorizontalBounds):
 }
 
 export function getLabelBounds({ text, x, y }: ChartLabel, fontSize: number): Rectangle {
-  const halfWidth = estimateTextWidth(text, fontSize) / 2 + LABEL_MARGIN;
+  const halfWidth = estimateLabelWidth(text, fontSize) / 2 + LABEL_MARGIN;
   return {
     left: x - halfWidth,
     right: x + halfWidth,

@@ -5,7 +5,7 @@ import type { DoseLevel } from '../records/index.ts';
 import { MAX_MARK_RADIUS, type DoseMark } from './doseMarks.ts';
 import {
   clampCenter,
-  estimateTextWidth,
+  estimateLabelWidth,
   selectLabels,
   type ChartLabel,
   type Rectangle,
@@ -57,7 +57,7 @@ function listCandidates(
   const candidates: LevelLabel[] = [];
   for (const offsetY of [-clearance - fontSize * 0.2, clearance + fontSize * 0.8]) {
     for (const text of [formatDose(level.amountMg), String(level.amountMg)]) {
-      const width = estimateTextWidth(text, fontSize);
+      const width = estimateLabelWidth(text, fontSize);
       const inset = width / 2 + RISER_CLEARANCE;
       for (const { left, right, y } of widestSteps) {
         for (const x of [(left + right) / 2, right - inset, left + inset]) {

@@ -12,7 +12,7 @@ import {
 } from './doseMarks.ts';
 import {
   clampCenter,
-  estimateTextWidth,
+  estimateLabelWidth,
   selectLabels,
   type ChartLabel,
   type HorizontalBounds,
@@ -90,7 +90,7 @@ function createLabelRow(
   { plot, fontSize }: StepChartInput,
 ): ChartLabel[] {
   const candidateLists = items.map(({ name, left, right }) => {
-    const width = estimateTextWidth(name, fontSize);
+    const width = estimateLabelWidth(name, fontSize);
     const x = clampCenter((left + right) / 2, width, plot);
     return width <= plot.right - plot.left ? [{ text: name, x, y }] : [];
   });

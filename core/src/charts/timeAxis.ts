@@ -9,7 +9,7 @@ import {
   type DateRange,
   type LocalDate,
 } from '../dates/index.ts';
-import { clampCenter, estimateTextWidth, type HorizontalBounds } from './labels.ts';
+import { clampCenter, estimateLabelWidth, type HorizontalBounds } from './labels.ts';
 
 const MAX_TICK_COUNT = 12;
 const DAYS_PER_YEAR = 365;
@@ -76,7 +76,7 @@ function formatTick(date: LocalDate, dates: LocalDate[], input: TimeAxisInput): 
 export function createTimeAxis(input: TimeAxisInput): TimeAxis {
   const { range, plot, fontSize } = input;
   const scale = createTimeScale(range, plot);
-  const getWidth = (label: string): number => estimateTextWidth(label, fontSize);
+  const getWidth = (label: string): number => estimateLabelWidth(label, fontSize);
   const isSeparated = ([first, second]: [TimeTick, TimeTick]): boolean =>
     second.labelX - first.labelX >= (getWidth(first.label) + getWidth(second.label) + fontSize) / 2;
 
