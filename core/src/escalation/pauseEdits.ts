@@ -5,6 +5,7 @@ import { parseField } from '../forms/index.ts';
 import { PAUSE_REASONS, type PauseReason, type RecordWrite } from '../records/index.ts';
 import { createBoundedDateSchema, createDateBounds, type EditDateBounds } from './dateBounds.ts';
 import { getEventWrites, listScheduleEvents, type ScheduleEvent } from './scheduleEvents.ts';
+import { insertStart } from './scheduleInsertion.ts';
 import type { TreatmentHistory } from './treatmentHistory.ts';
 
 export interface PauseChange {
@@ -94,9 +95,10 @@ export function getPauseWrites(
     .filter((event) => event.kind === 'start')
     .findLast((start) => start.startDate <= startDate);
   events.push({ kind: 'stop', startDate, reason });
-  if (resumeDate && pausedStart)
-    events.push({ ...pausedStart, id: resumeScheduleId, startDate: resumeDate });
-  return getEventWrites(history.schedules, events);
+  if (!resumeDate || !pausedStart) return getEventWrites(history.schedules, events);
+
+  const resumption = { ...pausedStart, id: resumeScheduleId, startDate: resumeDate };
+  return getEventWrites(history.schedules, insertStart(history, events, resumption));
 }
 
 /** The schedule that ended the pause remains if it has other days or another interval anchor. */

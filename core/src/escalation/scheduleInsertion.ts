@@ -22,10 +22,11 @@ function findConflictingDate(
   const unmatchedDates = new Set(
     newDoses.filter((dose) => !dose.doseLogId).map(({ date }) => date),
   );
+  // After a pause, a log outside every earlier window is the first dose, not a late one.
+  const isResumption = isPause(events.findLast(({ startDate }) => startDate < start.startDate));
   const displacedLogs = matchDoseLogs(history)
-    .scheduledDoses.filter(
-      ({ date, doseLogId }) => doseLogId && date < start.startDate && unmatchedDates.has(date),
-    )
+    .scheduledDoses.filter(({ date }) => date < start.startDate && unmatchedDates.has(date))
+    .filter(({ status }) => status === 'on_time' || (status === 'late' && !isResumption))
     .flatMap(({ doseLogId }) => history.doseLogs.find(({ id }) => id === doseLogId) ?? []);
 
   return newDoses.findLast(({ date, doseLogId }) =>
@@ -44,10 +45,6 @@ export function insertStart(
   events: readonly ScheduleEvent[],
   start: ScheduleStart,
 ): ScheduleEvent[] {
-  const earlierEvents = events.filter(({ startDate }) => startDate < start.startDate);
-  // A dose on the date of a resumption is the first after the pause, not a delayed one.
-  if (isPause(earlierEvents.at(-1))) return [...events, start];
-
   const conflictingDate = findConflictingDate(history, events, start);
   if (!conflictingDate || conflictingDate < start.startDate) return [...events, start];
 

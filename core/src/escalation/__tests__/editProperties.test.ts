@@ -42,43 +42,65 @@ const historyArbitrary = fc
     }),
   );
 
+function savePause(history, startDate, resumeDate) {
+  const ids = { editedPause: null, resumeScheduleId: 'resumed' };
+  return applyWrites(
+    history,
+    getPauseWrites(history, { reason: 'cost', startDate, resumeDate }, ids),
+  );
+}
+
+function saveSchedule(history, change) {
+  return applyWrites(history, getNewScheduleWrites(history, change, 'new'));
+}
+
+function saveSwitch(history, change) {
+  const writes = getSwitchWrites(
+    history,
+    { ...change, medication: OZEMPIC },
+    { previousCourse: listMedicationCourses(history)[0], editedCourse: null },
+    { medicationId: 'ozempic', scheduleId: 'new' },
+  );
+  return applyWrites(history, writes);
+}
+
+// Each returns the history before and after the edit.
 const EDITS = {
-  'a schedule change': (history, change) => getNewScheduleWrites(history, change, 'new'),
-  'a two-day pause': (history, { startDate }) =>
-    getPauseWrites(
-      history,
-      { reason: 'cost', startDate, resumeDate: addDays(startDate, 2) },
-      { editedPause: null, resumeScheduleId: 'new' },
-    ),
-  'a switch': (history, change) =>
-    getSwitchWrites(
-      history,
-      { ...change, medication: OZEMPIC },
-      { previousCourse: listMedicationCourses(history)[0], editedCourse: null },
-      { medicationId: 'ozempic', scheduleId: 'new' },
-    ),
+  'a schedule change': (history, change) => [history, saveSchedule(history, change)],
+  'a switch': (history, change) => [history, saveSwitch(history, change)],
+  'a pause': (history, { startDate }, pauseDayCount) => [
+    history,
+    savePause(history, startDate, addDays(startDate, pauseDayCount)),
+  ],
+  'a resumption': (history, { schedule, startDate }, pauseDayCount) => {
+    const paused = savePause(history, startDate, null);
+    return [
+      paused,
+      saveSchedule(paused, { schedule, startDate: addDays(startDate, pauseDayCount) }),
+    ];
+  },
 };
 
 test.each(Object.entries(EDITS))(
   '%s keeps each earlier date, and each on-time dose on time',
-  async (_name, getWrites) => {
+  async (_name, applyEdit) => {
     await fc.assert(
       fc.property(
         historyArbitrary,
-        scheduleArbitrary,
-        dateArbitrary,
-        (history, schedule, startDate) => {
-          const listEarlierDoses = (input) =>
-            matchDoseLogs(input).scheduledDoses.filter(({ date }) => date < startDate);
-          const expectedDoses = listEarlierDoses(history).map(({ date, status }) =>
+        fc.record({ schedule: scheduleArbitrary, startDate: dateArbitrary }),
+        fc.integer({ min: 1, max: 4 }),
+        (history, change, pauseDayCount) => {
+          const [dosesBefore, dosesAfter] = applyEdit(history, change, pauseDayCount).map((input) =>
+            matchDoseLogs(input).scheduledDoses.filter(({ date }) => date < change.startDate),
+          );
+          const expectedDoses = dosesBefore.map(({ date, status }) =>
             status === 'on_time' ? { date, status } : { date },
           );
-          const edited = applyWrites(history, getWrites(history, { schedule, startDate }));
 
-          expect(listEarlierDoses(edited)).toMatchObject(expectedDoses);
+          expect(dosesAfter).toMatchObject(expectedDoses);
         },
       ),
-      { seed: 20270104, numRuns: 500 },
+      { seed: 20270104, numRuns: 1000 },
     );
   },
 );

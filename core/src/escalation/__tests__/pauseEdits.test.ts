@@ -7,7 +7,14 @@ import {
   getPauseRemovalWrites,
   getPauseWrites,
 } from '../index.ts';
-import { applyWrites, createHistory, createLogs, listLaterDates, MONDAYS } from './editFixtures.ts';
+import {
+  applyWrites,
+  createHistory,
+  createLogs,
+  listLaterDates,
+  listStatuses,
+  MONDAYS,
+} from './editFixtures.ts';
 
 function savePause(history, startDate, resumeDate = null, editedPause = null) {
   const change = { reason: 'supply', startDate, resumeDate };
@@ -72,7 +79,17 @@ test('cancels a pause that is resumed on its first date', () => {
   expect(applyWrites(paused, writes).schedules).toMatchObject([{ id: 'first', endDate: null }]);
 });
 
-test('resumes on the date of a dose that was logged during the pause', () => {
+test('resumes after the date of a dose that is on time for a date before the pause', () => {
+  const doseLogs = createLogs(['2027-01-04', '2027-01-11', '2027-01-20']);
+  const paused = savePause(createHistory({ doseLogs }), '2027-01-19');
+  const change = { schedule: { ...MONDAYS, doseWeekdays: [3] }, startDate: '2027-01-20' };
+  const history = applyWrites(paused, getNewScheduleWrites(paused, change, 'new'));
+
+  expect(listStatuses(history).at(-1)).toBe('2027-01-18 on_time');
+  expect(listLaterDates(history)).toEqual(['01-27', '02-03']);
+});
+
+test('resumes on the date of a dose that is outside the window of every earlier date', () => {
   const doseLogs = createLogs(['2027-01-04', '2027-02-01']);
   const paused = savePause(createHistory({ doseLogs, today: '2027-02-01' }), '2027-01-12');
   const writes = getNewScheduleWrites(
