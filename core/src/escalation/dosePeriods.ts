@@ -2,7 +2,7 @@ import { min } from 'd3-array';
 import { addDays, type LocalDate } from '../dates/index.ts';
 import { listEffectiveLevels } from '../doses/index.ts';
 import type { DoseLevel } from '../records/index.ts';
-import { countSpanDays, intersectSpans, toDaySpan } from './daySpan.ts';
+import { countSpanDays, toDaySpan } from './daySpan.ts';
 import {
   calculatePeriodStatistics,
   indexPeriodRecords,
@@ -24,8 +24,6 @@ export interface DosePeriod extends PeriodStatistics {
   dayCount: number;
   /** The complete weeks in `dayCount`. */
   weekCount: number;
-  /** The days inside the range: the denominator of `symptomDayCount`. */
-  countedDayCount: number;
   /** False for a period that precedes the first schedule. */
   isTracked: boolean;
 }
@@ -55,7 +53,7 @@ function getPeriodDates(
 export function listDosePeriods(
   input: PeriodRecords & { levels: readonly DoseLevel[] },
 ): DosePeriod[] {
-  const { today } = input;
+  const { range, today } = input;
   const recordIndex = indexPeriodRecords(input);
   const firstScheduleDate = min(input.schedules, (schedule) => schedule.startDate);
 
@@ -69,11 +67,13 @@ export function listDosePeriods(
       ...dates,
       dayCount,
       weekCount: Math.floor(dayCount / 7),
-      countedDayCount: countSpanDays(intersectSpans(span, recordIndex.rangeSpan)),
       isTracked:
         firstScheduleDate !== undefined && firstScheduleDate <= (dates.endDate ?? dates.startDate),
       ...calculatePeriodStatistics(recordIndex, span, dates.status === 'past'),
     };
   });
-  return input.range ? periods.filter((period) => period.countedDayCount > 0) : periods;
+  if (!range) return periods;
+  return periods.filter(
+    ({ startDate, endDate }) => endDate && startDate <= range.endDate && endDate >= range.startDate,
+  );
 }

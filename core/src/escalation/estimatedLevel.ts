@@ -1,7 +1,12 @@
 import { range, sum } from 'd3-array';
 import { findMedicationProduct, type Ingredient } from '../catalog/index.ts';
-import { MS_PER_DAY } from '../dates/index.ts';
+import { countDaysBetween, MS_PER_DAY } from '../dates/index.ts';
 import type { DoseLog, Medication } from '../records/index.ts';
+import {
+  getTrackingStartDate,
+  listMedicationCourses,
+  type TreatmentHistory,
+} from './treatmentHistory.ts';
 
 interface Pharmacokinetics {
   halfLifeDays: number;
@@ -19,6 +24,8 @@ const INJECTION_KINETICS: Partial<Record<Ingredient, Pharmacokinetics>> = {
 const SAMPLES_PER_DAY = 8;
 // Less than 0.01% of a dose remains after this many half-lives.
 const MAX_HALF_LIFE_COUNT = 15;
+// About 3% remains after this many.
+const WASHOUT_HALF_LIFE_COUNT = 5;
 const SOLVER_ITERATION_COUNT = 50;
 
 export interface LevelSample {
@@ -89,6 +96,28 @@ export function estimateMedicationLevel(input: {
     .map((sampleIndex) => sampleIndex / SAMPLES_PER_DAY)
     .map((dayOffset) => ({ dayOffset, amountMg: getAmountMg(dayOffset) }));
   return { ingredient, currentMg: getAmountMg(0), doseCount: doses.length, samples };
+}
+
+/** Returns whether injections of the same ingredient from untracked time are still in the body. */
+export function hasRecentUntrackedDoses(
+  history: TreatmentHistory,
+  medication: Medication,
+): boolean {
+  const ingredient = findInjectedIngredient(medication);
+  const kinetics = ingredient && INJECTION_KINETICS[ingredient];
+  if (!kinetics) return false;
+
+  const trackingDate = getTrackingStartDate(history);
+  const course = listMedicationCourses(history).findLast(
+    (course) =>
+      course.startDate < trackingDate && findInjectedIngredient(course.medication) === ingredient,
+  );
+  if (!course) return false;
+
+  const lastDate = course.endDate && course.endDate < trackingDate ? course.endDate : trackingDate;
+  return (
+    countDaysBetween(lastDate, history.today) < kinetics.halfLifeDays * WASHOUT_HALF_LIFE_COUNT
+  );
 }
 
 /** Returns two significant digits, such as `About 3.4 mg`, which is all that the model supports. */

@@ -61,8 +61,9 @@ function getWeightFigure({ weightChange }: DosePeriod, unitSystem: UnitSystem): 
 }
 
 function getDoseFigure(period: DosePeriod): PeriodFigure {
-  if (period.isTracked && period.dueCount === 0)
-    return { value: 'No doses', label: period.status === 'current' ? 'yet' : 'were due' };
+  if (period.dueCount === 0 && period.status === 'current')
+    return { value: 'No doses', label: 'counted yet' };
+  if (period.dueCount === 0 && period.isTracked) return { value: 'No doses', label: 'were due' };
   const label = period.isTracked ? 'doses logged' : 'before Evenstep';
   return { value: formatLoggedOfDue(period), label };
 }
@@ -83,6 +84,22 @@ export function listPeriodFigures(period: DosePeriod, unitSystem: UnitSystem): P
   ];
 }
 
+/** Returns `28 days` or `64 days, 14 paused, 20 not tracked`. */
+function formatDayCounts({
+  dayCount,
+  pausedDayCount,
+  untrackedDayCount,
+  isTracked,
+}: DosePeriod): string {
+  return [
+    formatCount(dayCount, 'day'),
+    pausedDayCount > 0 && `${pausedDayCount}\u00A0paused`,
+    isTracked && untrackedDayCount > 0 && `${untrackedDayCount}\u00A0not tracked`,
+  ]
+    .filter(Boolean)
+    .join(', ');
+}
+
 /** Returns the rows of a table that has one column for each of `periods`. */
 export function comparePeriods(
   periods: readonly DosePeriod[],
@@ -96,10 +113,7 @@ export function comparePeriods(
     values: periods.map(formatValue),
   });
   return [
-    createRow('Length', ({ dayCount, pausedDayCount }) => {
-      const length = formatCount(dayCount, 'day');
-      return pausedDayCount > 0 ? `${length}, ${pausedDayCount}\u00A0paused` : length;
-    }),
+    createRow('Length', formatDayCounts),
     createRow('Doses logged', formatLoggedOfDue),
     createRow('Weight change', ({ weightChange }) =>
       weightChange ? formatWeightChange(weightChange.changeKg, unitSystem) : TOO_FEW_WEIGH_INS,
@@ -108,8 +122,8 @@ export function comparePeriods(
       const rateKg = weightChange?.weeklyRateKg ?? null;
       return rateKg === null ? TOO_FEW_WEIGH_INS : formatWeightRate(rateKg, unitSystem);
     }),
-    createRow('Days with side effects', ({ isTracked, symptomDayCount, dayCount }) =>
-      isTracked || symptomDayCount > 0 ? `${symptomDayCount} of ${dayCount}` : 'Not tracked',
+    createRow('Days with side effects', ({ symptomDayCount, countedDayCount }) =>
+      countedDayCount > 0 ? `${symptomDayCount} of ${countedDayCount}` : 'Not tracked',
     ),
     createRow('Worst side effect', ({ worstSeverity }) =>
       worstSeverity === null ? 'None logged' : getSeverityLabel(worstSeverity),

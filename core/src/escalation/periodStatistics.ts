@@ -17,6 +17,7 @@ import {
   type DaySpan,
 } from './daySpan.ts';
 import { calculatePeriodWeightChange, type PeriodWeightChange } from './periodWeight.ts';
+import { getTrackingStartDate } from './treatmentHistory.ts';
 
 type RatedSymptom = Pick<Symptom, 'occurredAt' | 'utcOffsetMinutes' | 'severity'>;
 
@@ -32,17 +33,22 @@ export interface PeriodRecords {
 
 export interface PeriodStatistics {
   pausedDayCount: number;
+  /** The days before tracking began. */
+  untrackedDayCount: number;
   /** Scheduled dates, without pending ones. */
   dueCount: number;
   loggedCount: number;
   /** Null when there are too few weigh-ins. */
   weightChange: PeriodWeightChange | null;
   symptomDayCount: number;
+  /** The denominator of `symptomDayCount`. Untracked days count only if one has a symptom. */
+  countedDayCount: number;
   worstSeverity: number | null;
 }
 
 interface RecordIndex {
   rangeSpan: DaySpan;
+  untrackedSpan: DaySpan;
   pauseSpans: DaySpan[];
   statusesByDay: Map<number, DoseStatus>;
   weightsByDay: Map<number, DatedWeight>;
@@ -58,6 +64,7 @@ export function indexPeriodRecords(records: PeriodRecords): RecordIndex {
   const { scheduledDoses } = matchDoseLogs(records);
   return {
     rangeSpan: range ? toDaySpan(range) : { startDay: -Infinity, endDay: Infinity },
+    untrackedSpan: { startDay: -Infinity, endDay: toEpochDay(getTrackingStartDate(records)) - 1 },
     pauseSpans: listPauses(records.schedules).map(({ startDate, endDate }) =>
       toDaySpan({ startDate, endDate: endDate ?? today }),
     ),
@@ -79,12 +86,17 @@ export function calculatePeriodStatistics(
     (status) => status !== 'pending',
   );
   const symptomDays = listValuesInSpan(index.symptomsByDay, span);
+  const untrackedSpan = intersectSpans(span, index.untrackedSpan);
+  const untrackedDayCount = countSpanDays(untrackedSpan);
+  const hasUntrackedSymptom = listValuesInSpan(index.symptomsByDay, untrackedSpan).length > 0;
   return {
     pausedDayCount: sum(index.pauseSpans, (pause) => countSpanDays(intersectSpans(pause, span))),
+    untrackedDayCount,
     dueCount: dueStatuses.length,
     loggedCount: dueStatuses.filter((status) => status !== 'missed').length,
     weightChange: calculatePeriodWeightChange(index.weightsByDay, periodSpan, hasEnded),
     symptomDayCount: symptomDays.length,
+    countedDayCount: countSpanDays(span) - (hasUntrackedSymptom ? 0 : untrackedDayCount),
     worstSeverity: max(symptomDays.flat(), (symptom) => symptom.severity) ?? null,
   };
 }

@@ -39,8 +39,19 @@ export function listMedicationCourses({ medications, levels }: Treatment): Medic
 }
 
 /** Returns the first date on which a dose could be due. It is never after today. */
-export function getTrackingStartDate({ schedules, today }: TreatmentHistory): LocalDate {
+export function getTrackingStartDate({
+  schedules,
+  today,
+}: {
+  schedules: readonly DoseSchedule[];
+  today: LocalDate;
+}): LocalDate {
   return min([today, ...schedules.map(({ startDate }) => startDate)]) ?? today;
+}
+
+/** A course that began in untracked time has no schedule that starts or moves with it. */
+export function isTrackedFromStart(history: TreatmentHistory, course: MedicationCourse): boolean {
+  return course.startDate >= getTrackingStartDate(history);
 }
 
 /** Returns the schedule in force today, or else the next one, or else the last one. */

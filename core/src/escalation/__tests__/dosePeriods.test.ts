@@ -64,6 +64,22 @@ test('a period before the first schedule is not tracked', () => {
   ]);
 });
 
+test('symptom days are counted out of the tracked days', () => {
+  const periods = listPeriods({ schedules: [createWeeklySchedule({ startDate: '2027-02-15' })] });
+  expect(periods.slice(0, 2)).toMatchObject([
+    { untrackedDayCount: 28, countedDayCount: 0 },
+    { untrackedDayCount: 14, countedDayCount: 15 },
+  ]);
+});
+
+test('a symptom in untracked time makes the whole period count', () => {
+  const periods = listPeriods({
+    schedules: [createWeeklySchedule({ startDate: '2027-02-15' })],
+    symptoms: [createSymptom({ occurredAt: '2027-02-10T09:00:00Z' })],
+  });
+  expect(periods[1]).toMatchObject({ symptomDayCount: 1, countedDayCount: 29 });
+});
+
 test('an open pause is split across periods and stops at today', () => {
   const schedules = [createWeeklySchedule({ endDate: '2027-01-24', pauseReason: 'supply' })];
   expect(listPeriods({ schedules }).map((period) => period.pausedDayCount)).toEqual([7, 29, 0]);

@@ -1,7 +1,12 @@
 import { greatest, range } from 'd3-array';
 import { expect, test } from 'vitest';
-import { createDoseLog, createMedication } from '../../../test/factories.ts';
-import { estimateMedicationLevel, formatEstimatedAmount } from '../index.ts';
+import { createDoseLevel, createDoseLog, createMedication } from '../../../test/factories.ts';
+import {
+  estimateMedicationLevel,
+  formatEstimatedAmount,
+  hasRecentUntrackedDoses,
+} from '../index.ts';
+import { createHistory } from './editFixtures.ts';
 
 function getTime(hour) {
   return new Date(Date.parse('2027-01-04T09:00:00Z') + hour * 3_600_000);
@@ -94,3 +99,16 @@ test.each([
 ])('formats %f as %s', (amountMg, expectedText) => {
   expect(formatEstimatedAmount(amountMg)).toBe(expectedText);
 });
+
+test.each([
+  ['2026-07-06', '2027-02-07', true],
+  ['2026-07-06', '2027-02-08', false],
+  ['2027-01-04', '2027-01-05', false],
+])(
+  'semaglutide from %s, tracked from 2027-01-04, has untracked doses on %s: %s',
+  (startDate, today, expected) => {
+    const history = createHistory({ levels: [createDoseLevel({ startDate })], today });
+
+    expect(hasRecentUntrackedDoses(history, createMedication())).toBe(expected);
+  },
+);

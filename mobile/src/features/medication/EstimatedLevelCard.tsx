@@ -1,13 +1,14 @@
 import {
   estimateMedicationLevel,
   formatEstimatedAmount,
+  hasRecentUntrackedDoses,
   type Medication,
   type TreatmentHistory,
 } from '@evenstep/core';
 import { useFocusEffect } from 'expo-router';
 import ChartSpline from 'lucide-react-native/icons/chart-spline';
 import { useCallback, useState, type ReactNode } from 'react';
-import { AppText, Caption, Card, CardHeader, Statistic } from '../../design/index.ts';
+import { AppText, Banner, Caption, Card, CardHeader, Statistic } from '../../design/index.ts';
 import { useServices } from '../../services/ServicesContext.ts';
 import { useForegroundListener } from '../time/index.ts';
 import { EstimatedLevelChart } from './EstimatedLevelChart.tsx';
@@ -49,6 +50,12 @@ export function EstimatedLevelCard({ history, medication }: EstimatedLevelCardPr
             value={formatEstimatedAmount(estimate.currentMg)}
             label={`of ${estimate.ingredient} in your body now`}
           />
+          {hasRecentUntrackedDoses(history, medication) && (
+            <Banner
+              tone="info"
+              message="This may be too low: doses from before you used Evenstep count only if you log them."
+            />
+          )}
           <EstimatedLevelChart estimate={estimate} today={history.today} />
           <Caption>
             An estimate from your logged doses and published averages, not a measurement. Don’t use
