@@ -1,15 +1,13 @@
 import { max } from 'd3-array';
 import type { LocalDate } from '../dates/index.ts';
+import type { Prescription } from '../doseLogging/index.ts';
 import {
-  getWeightEntryId,
   toDeleteWrite,
   toSaveWrite,
   type DoseLevel,
   type Medication,
-  type Profile,
   type RecordFields,
   type RecordWrite,
-  type WeightEntry,
 } from '../records/index.ts';
 import { createDateBounds, type EditDateBounds } from './dateBounds.ts';
 import { getLevelReplacementWrites } from './levelEdits.ts';
@@ -19,89 +17,90 @@ import {
   type TreatmentHistory,
 } from './treatmentHistory.ts';
 
-/** The first medication's levels up to the start of tracking. */
+/** The levels of every medication up to the start of tracking. */
 export interface UntrackedLevels {
-  medication: Medication;
   trackingDate: LocalDate;
-  /** The level in force when tracking began. */
+  /** The medication and the level in force when tracking began. */
+  medication: Medication;
   lastLevel: DoseLevel;
   lastLevelBounds: EditDateBounds;
-  earlierLevels: DoseLevel[];
+  /** Oldest first. */
+  earlierLevels: Prescription[];
+}
+
+export type EarlierMedication = Pick<Medication, 'id' | 'name' | 'productId' | 'form'>;
+
+interface EarlierLevel extends Omit<RecordFields<'doseLevel'>, 'medicationId'> {
+  medication: EarlierMedication;
 }
 
 export interface EarlierHistory {
   lastLevelDate: LocalDate;
-  earlierLevels: Omit<RecordFields<'doseLevel'>, 'medicationId'>[];
+  earlierLevels: EarlierLevel[];
   startWeightKg: number | null;
   startWeightDate: LocalDate;
 }
 
 /** Returns null before the first onboarding step. */
 export function findUntrackedLevels(history: TreatmentHistory): UntrackedLevels | null {
-  const [course] = listMedicationCourses(history);
-  if (!course) return null;
-
   const trackingDate = getTrackingStartDate(history);
-  const levels = course.levels.filter(({ startDate }) => startDate <= trackingDate);
-  const lastLevel = levels.at(-1) ?? course.levels[0];
+  const prescriptions = listMedicationCourses(history)
+    .flatMap(({ medication, levels }) => levels.map((level) => ({ medication, level })))
+    .filter(({ level }, index) => index === 0 || level.startDate <= trackingDate);
+  const last = prescriptions.at(-1);
+  if (!last) return null;
+
   return {
-    medication: course.medication,
     trackingDate,
-    lastLevel,
+    medication: last.medication,
+    lastLevel: last.level,
     lastLevelBounds: createDateBounds(history.today, {
-      through: [max([trackingDate, lastLevel.startDate]), course.endDate],
+      through: [max([trackingDate, last.level.startDate])],
     }),
-    earlierLevels: levels.slice(0, -1),
+    earlierLevels: prescriptions.slice(0, -1),
   };
 }
 
-/** A start weight from tracked time is a current weight, which an earlier start does not reuse. */
-export function findEarlierStartWeightKg(
-  profile: Profile,
-  { trackingDate }: UntrackedLevels,
-): number | null {
-  return profile.startWeightDate && profile.startWeightDate < trackingDate
-    ? profile.startWeightKg
-    : null;
+/** Saves each added medication, and deletes a removed one unless another record refers to it. */
+function getEarlierMedicationWrites(
+  history: TreatmentHistory,
+  untracked: UntrackedLevels,
+  answers: EarlierHistory,
+): RecordWrite[] {
+  const storedIds = new Set(untracked.earlierLevels.map(({ medication }) => medication.id));
+  const medications = new Map(
+    answers.earlierLevels.map(({ medication }) => [medication.id, medication]),
+  );
+  const otherRecords = [untracked.lastLevel, ...history.schedules, ...history.doseLogs];
+  const { reminderTime } = untracked.medication;
+  return [
+    ...[...medications.values()]
+      .filter(({ id }) => !history.medications.some((stored) => stored.id === id))
+      .map((medication) => toSaveWrite('medication', { ...medication, reminderTime })),
+    ...[...storedIds]
+      .filter((id) => !medications.has(id))
+      .filter((id) => !otherRecords.some(({ medicationId }) => medicationId === id))
+      .map((id) => toDeleteWrite('medication', id)),
+  ];
 }
 
 /** Writes no schedule, so the earlier time has no due doses and shows as not tracked. */
 export function getEarlierLevelWrites(
-  { medication, lastLevel, earlierLevels }: UntrackedLevels,
+  history: TreatmentHistory,
+  untracked: UntrackedLevels,
   answers: EarlierHistory,
 ): RecordWrite[] {
-  return getLevelReplacementWrites(
-    [...earlierLevels, lastLevel],
-    [
-      ...answers.earlierLevels.map((level) => ({ ...level, medicationId: medication.id })),
-      { ...lastLevel, startDate: answers.lastLevelDate },
-    ],
-  );
-}
-
-/**
- * Saves the start weight in the profile and as a weigh-in. Moving or clearing it does the same to
- * its weigh-in. Another weight on another date is a second measurement, so the first one stays.
- */
-export function getEarlierWeightWrites(
-  stored: { untracked: UntrackedLevels; profile: Profile; weightEntries: readonly WeightEntry[] },
-  { startWeightKg: weightKg, startWeightDate: date }: EarlierHistory,
-): RecordWrite[] {
-  const { untracked, profile, weightEntries } = stored;
-  const storedKg = findEarlierStartWeightKg(profile, untracked);
-  if (weightKg === storedKg && (weightKg === null || date === profile.startWeightDate)) return [];
-
-  const startWeightDate = weightKg === null ? null : date;
-  const isMovedOrCleared = weightKg === storedKg || weightKg === null;
-  const storedId =
-    profile.startWeightDate &&
-    getWeightEntryId({ date: profile.startWeightDate, source: 'manual' });
-  const writes = weightEntries
-    .filter((entry) => isMovedOrCleared && entry.id === storedId && entry.weightKg === storedKg)
-    .map(({ id }) => toDeleteWrite('weightEntry', id))
-    .concat(toSaveWrite('profile', { ...profile, startWeightKg: weightKg, startWeightDate }));
-  if (weightKg === null) return writes;
-
-  const entry = { date, weightKg, source: 'manual' } as const;
-  return [...writes, toSaveWrite('weightEntry', { ...entry, id: getWeightEntryId(entry) })];
+  const { lastLevel } = untracked;
+  const oldLevels = untracked.earlierLevels.map(({ level }) => level);
+  const newLevels = answers.earlierLevels.map(({ medication, ...fields }) => ({
+    ...fields,
+    medicationId: medication.id,
+  }));
+  return [
+    ...getEarlierMedicationWrites(history, untracked, answers),
+    ...getLevelReplacementWrites(
+      [...oldLevels, lastLevel],
+      [...newLevels, { ...lastLevel, startDate: answers.lastLevelDate }],
+    ),
+  ];
 }

@@ -2,6 +2,7 @@ export { clampToBounds, type EditDateBounds } from './dateBounds.ts';
 export * from './dosePeriods.ts';
 export * from './earlierHistory.ts';
 export * from './earlierHistoryForm.ts';
+export { getEarlierWeightWrites } from './earlierWeight.ts';
 export * from './estimatedLevel.ts';
 export * from './levelEdits.ts';
 export * from './medicationEdits.ts';

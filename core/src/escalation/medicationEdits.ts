@@ -5,6 +5,7 @@ import {
   scheduleChoiceSchema,
   type MedicationChoice,
   type MedicationChoiceText,
+  type ScheduleChoice,
   type ScheduleChoiceText,
 } from '../forms/index.ts';
 import type { DecimalSeparator } from '../numbers/index.ts';
@@ -26,12 +27,18 @@ import {
 import { addStart, deferStart, insertStart } from './scheduleInsertion.ts';
 import {
   getTrackingStartDate,
+  isTrackedFromStart,
   type MedicationCourse,
   type TreatmentHistory,
 } from './treatmentHistory.ts';
 
-export type MedicationSwitch = ScheduleChange & { medication: MedicationChoice };
-export type SwitchText = ScheduleChange<ScheduleChoiceText> & { medication: MedicationChoiceText };
+/** `schedule` is null when the correction of a switch in untracked time leaves the schedules. */
+export type MedicationSwitch = ScheduleChange<ScheduleChoice | null> & {
+  medication: MedicationChoice;
+};
+export type SwitchText = ScheduleChange<ScheduleChoiceText | null> & {
+  medication: MedicationChoiceText;
+};
 
 /** The courses on each side of a switch. `editedCourse` is null for a new switch. */
 export interface SwitchCourses {
@@ -49,7 +56,7 @@ export function createSwitchTextSchema(
 ): z.ZodType<MedicationSwitch, SwitchText> {
   return z.object({
     medication: createMedicationChoiceSchema(decimalSeparator),
-    schedule: scheduleChoiceSchema,
+    schedule: scheduleChoiceSchema.nullable(),
     startDate: createBoundedDateSchema(bounds),
   });
 }
@@ -60,10 +67,14 @@ export function getSwitchDateBounds(
   { previousCourse, editedCourse }: SwitchCourses,
 ): EditDateBounds {
   const schedule = editedCourse && findFirstSchedule(history, editedCourse.medication.id);
+  const latestDate =
+    editedCourse && !isTrackedFromStart(history, editedCourse)
+      ? getTrackingStartDate(history)
+      : getScheduleDateBounds(history, schedule).maximumDate;
   return createDateBounds(history.today, {
     after: [previousCourse.startDate],
     before: [editedCourse?.levels[1]?.startDate],
-    through: [editedCourse?.endDate, getScheduleDateBounds(history, schedule).maximumDate],
+    through: [editedCourse?.endDate, latestDate],
   });
 }
 
@@ -143,7 +154,7 @@ export function getSwitchWrites(
   { previousCourse, editedCourse }: SwitchCourses,
   newIds: { medicationId: string; scheduleId: string },
 ): RecordWrite[] {
-  const { medication: choice, startDate } = change;
+  const { medication: choice, schedule, startDate } = change;
   const medication = editedCourse?.medication ?? {
     ...previousCourse.medication,
     id: newIds.medicationId,
@@ -155,12 +166,12 @@ export function getSwitchWrites(
   );
   const { changeReason = null, note = null } = firstLevel ?? {};
   const level = { medicationId, amountMg: choice.amountMg, startDate, changeReason, note };
-  // A course that ended before tracking began has no schedule.
-  const isUntracked = editedCourse !== null && !findFirstSchedule(history, medicationId);
   const ids = { id: newIds.scheduleId, medicationId };
   return [
     ...getProductWrites(history, choice, medication),
     ...getLevelReplacementWrites(oldLevels, [level]),
-    ...(isUntracked ? [] : getSwitchScheduleWrites(history, change, editedCourse, ids)),
+    ...(schedule
+      ? getSwitchScheduleWrites(history, { schedule, startDate }, editedCourse, ids)
+      : []),
   ];
 }

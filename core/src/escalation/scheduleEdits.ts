@@ -16,7 +16,11 @@ import {
   type ScheduleStart,
 } from './scheduleEvents.ts';
 import { addStart, insertStart } from './scheduleInsertion.ts';
-import { getTrackingStartDate, type TreatmentHistory } from './treatmentHistory.ts';
+import {
+  getTrackingStartDate,
+  listMedicationCourses,
+  type TreatmentHistory,
+} from './treatmentHistory.ts';
 
 export interface ScheduleChange<Schedule = ScheduleChoice> {
   schedule: Schedule;
@@ -39,7 +43,11 @@ export function getScheduleDateBounds(
   if (!editedSchedule) return createDateBounds(today, { from: [getTrackingStartDate(history)] });
 
   const [before, [next]] = splitAtStart(listScheduleEvents(history.schedules), editedSchedule.id);
+  const course = listMedicationCourses(history).find(
+    ({ medication }) => medication.id === editedSchedule.medicationId,
+  );
   return createDateBounds(today, {
+    from: [course?.previous && course.startDate],
     after: [before.at(-1)?.startDate],
     [next?.kind === 'stop' ? 'through' : 'before']: [next?.startDate],
   });

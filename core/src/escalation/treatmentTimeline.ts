@@ -12,6 +12,7 @@ import { findFirstSchedule } from './scheduleEdits.ts';
 import { isPause, listScheduleEvents } from './scheduleEvents.ts';
 import {
   findNearestSchedule,
+  isTrackedFromStart,
   listMedicationCourses,
   type TreatmentHistory,
 } from './treatmentHistory.ts';
@@ -31,8 +32,10 @@ export function listTreatmentChanges(history: TreatmentHistory): TreatmentChange
   const switchScheduleIds = new Set<string>();
   const isPlanned = (date: LocalDate): boolean => date > history.today;
 
-  for (const { medication, levels, startDate: date, previous } of listMedicationCourses(history)) {
-    const schedule = previous && findFirstSchedule(history, medication.id);
+  for (const course of listMedicationCourses(history)) {
+    const { medication, levels, startDate: date, previous } = course;
+    const schedule =
+      previous && isTrackedFromStart(history, course) && findFirstSchedule(history, medication.id);
     if (schedule) switchScheduleIds.add(schedule.id);
     const switchVerb = isPlanned(date) ? 'Switching to' : 'Switched to';
     const title = `${previous ? switchVerb : 'Started'} ${medication.name}`;

@@ -1,13 +1,19 @@
-import { expect, test } from 'vitest';
-import { createDoseLevel, createProfile, createWeightEntry } from '../../../test/factories.ts';
+import { describe, expect, test } from 'vitest';
+import {
+  createDoseLevel,
+  createMedication,
+  createProfile,
+  createWeightEntry,
+} from '../../../test/factories.ts';
 import {
   createEarlierHistorySchema,
   findUntrackedLevels,
   getEarlierLevelWrites,
   getEarlierWeightWrites,
+  listTreatmentChanges,
   toEarlierHistoryText,
 } from '../index.ts';
-import { applyWrites, createHistory, listStatuses } from './editFixtures.ts';
+import { applyWrites, createHistory, createLogs, listStatuses } from './editFixtures.ts';
 
 const HISTORY = createHistory({
   levels: [
@@ -17,8 +23,10 @@ const HISTORY = createHistory({
 });
 const untracked = findUntrackedLevels(HISTORY);
 
-function createLevelText(amountText, startDate) {
-  return { amountText, startDate, changeReason: null, note: null };
+const OZEMPIC = { id: 'ozempic', name: 'Ozempic', productId: 'ozempic', form: 'injection' };
+
+function createLevelText(amountText, startDate, medication = createMedication()) {
+  return { medication, amountText, startDate, changeReason: null, note: null };
 }
 
 function parseAnswers(text, profile = createProfile()) {
@@ -43,7 +51,7 @@ test('backdates the first tracked level and adds earlier ones without making a d
     lastLevelDate: '2026-12-07',
     earlierLevels: [createLevelText('0.5', '2026-11-09')],
   });
-  const history = applyWrites(HISTORY, getEarlierLevelWrites(untracked, data));
+  const history = applyWrites(HISTORY, getEarlierLevelWrites(HISTORY, untracked, data));
 
   expect(
     history.levels.map(({ startDate, amountMg }) => `${startDate} ${amountMg}`).sort(),
@@ -60,6 +68,66 @@ test.each([
   });
 
   expect(error.issues).toMatchObject([{ message: expectedMessage }]);
+});
+
+describe('an earlier medication', () => {
+  function saveLevels(history, earlierLevels) {
+    const { data } = parseAnswers({ lastLevelDate: '2026-12-07', earlierLevels });
+    return applyWrites(history, getEarlierLevelWrites(history, findUntrackedLevels(history), data));
+  }
+  const switched = saveLevels(HISTORY, [
+    createLevelText('1', '2026-09-07', OZEMPIC),
+    createLevelText('0.5', '2026-08-03', OZEMPIC),
+  ]);
+
+  test('is one course before the first schedule', () => {
+    expect(listTreatmentChanges(switched)).toMatchObject([
+      { date: '2027-01-04', title: 'First schedule' },
+      { date: '2026-12-07', title: 'Switched to Wegovy', detail: '1 mg' },
+      { date: '2026-08-03', title: 'Started Ozempic', detail: '0.5 mg' },
+    ]);
+  });
+
+  test('is deleted with its last level', () => {
+    expect(saveLevels(switched, []).medications).toMatchObject([{ name: 'Wegovy' }]);
+  });
+
+  test('remains for a log that refers to it', () => {
+    const doseLogs = createLogs(['2026-09-07'], { medicationId: 'ozempic' });
+
+    expect(saveLevels({ ...switched, doseLogs }, []).medications).toHaveLength(2);
+  });
+
+  test('cannot overlap the medication after it', () => {
+    const { error } = parseAnswers({
+      earlierLevels: [
+        createLevelText('0.5', '2026-11-09'),
+        createLevelText('1', '2026-11-16', OZEMPIC),
+      ],
+    });
+
+    expect(error.issues).toMatchObject([
+      {
+        path: ['earlierLevels', 1, 'startDate'],
+        message: 'Choose a date before you started Wegovy.',
+      },
+    ]);
+  });
+
+  test('has the dose limit of its own product', () => {
+    const tablets = { ...OZEMPIC, productId: 'wegovy_tablets', form: 'oral' };
+
+    expect(
+      parseAnswers({ earlierLevels: [createLevelText('25', '2026-11-09', tablets)] }).data
+        .earlierLevels,
+    ).toMatchObject([{ amountMg: 25 }]);
+  });
+});
+
+test('refuses a start weight that would replace a weigh-in from tracked time', () => {
+  expect(parseAnswers({ startWeight: '110' }).error.issues).toMatchObject([
+    { path: ['startWeightDate'], message: 'Choose the day you weighed this, before Jan 4.' },
+  ]);
 });
 
 test.each(['2026-11-09', '2027-01-04'])(

@@ -12,6 +12,8 @@ interface EditScreenProps<Values extends FieldValues, Output> extends PropsWithC
   /** Resolves to null when the user cancels a confirmation. */
   getWrites: (output: Output) => RecordWrite[] | Promise<RecordWrite[] | null>;
   renderRemoval?: (onRemoved: () => void) => ReactNode;
+  /** Replaces Save while a nested form is open, whose input a save would lose. */
+  nestedAction?: ReactNode;
 }
 
 /** A form that saves one treatment edit in one transaction and then closes. */
@@ -20,6 +22,7 @@ export function EditScreen<Values extends FieldValues, Output>({
   form,
   getWrites,
   renderRemoval,
+  nestedAction,
   children,
 }: EditScreenProps<Values, Output>): ReactNode {
   const writeRecords = useWriteRecords();
@@ -37,7 +40,7 @@ export function EditScreen<Values extends FieldValues, Output>({
   const footer = (
     <>
       <Banner tone="danger" message={submission.errorMessage} />
-      <Button label="Save" isDisabled={isSaved} onPress={submission.run} />
+      {nestedAction || <Button label="Save" isDisabled={isSaved} onPress={submission.run} />}
     </>
   );
   return (

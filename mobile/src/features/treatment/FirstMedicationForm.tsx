@@ -1,21 +1,16 @@
 import {
-  createMedicationChoiceSchema,
   getMedicationCorrectionWrites,
   toCourseChoice,
-  toMedicationChoiceText,
   type MedicationCourse,
   type TreatmentHistory,
 } from '@evenstep/core';
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
-import { z } from 'zod';
 import { Banner } from '../../design/index.ts';
-import { useServices } from '../../services/ServicesContext.ts';
 import { MedicationFields } from '../treatmentFields/MedicationFields.tsx';
 import { useStrengthConfirmation } from '../treatmentFields/useStrengthConfirmation.ts';
 import { EditScreen } from './EditScreen.tsx';
 import { RemoveMedicationButton } from './RemoveMedicationButton.tsx';
+import { useMedicationChoiceForm } from './useMedicationChoiceForm.ts';
 
 interface FirstMedicationFormProps {
   history: TreatmentHistory;
@@ -23,12 +18,8 @@ interface FirstMedicationFormProps {
 }
 
 export function FirstMedicationForm({ history, course }: FirstMedicationFormProps): ReactNode {
-  const { decimalSeparator } = useServices().locale;
   const confirmStrength = useStrengthConfirmation();
-  const form = useForm({
-    resolver: zodResolver(z.object({ medication: createMedicationChoiceSchema(decimalSeparator) })),
-    defaultValues: { medication: toMedicationChoiceText(toCourseChoice(course), decimalSeparator) },
-  });
+  const form = useMedicationChoiceForm(toCourseChoice(course));
 
   return (
     <EditScreen

@@ -29,12 +29,15 @@ export function StartWeightFields({ firstDate }: { firstDate: LocalDate }): Reac
             unit={WEIGHT_UNITS[unitSystem]}
           />
         </Column>
-        <FormChipGroup
-          control={control}
-          name="unitSystem"
-          label="Unit"
-          options={toChipOptions(WEIGHT_UNITS)}
-        />
+        {/* Another unit would reinterpret the number of a stored weight. */}
+        {isNewWeight && (
+          <FormChipGroup
+            control={control}
+            name="unitSystem"
+            label="Unit"
+            options={toChipOptions(WEIGHT_UNITS)}
+          />
+        )}
       </Row>
       <FormDateField
         control={control}

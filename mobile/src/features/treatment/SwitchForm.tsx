@@ -4,6 +4,7 @@ import {
   findFirstSchedule,
   getSwitchDateBounds,
   getSwitchWrites,
+  isTrackedFromStart,
   MEDICAL_DISCLAIMER,
   toCourseChoice,
   toMedicationChoiceText,
@@ -16,7 +17,7 @@ import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { Caption } from '../../design/index.ts';
 import { useServices } from '../../services/ServicesContext.ts';
-import { useRecordId } from '../forms/index.ts';
+import { FormDateField, useRecordId } from '../forms/index.ts';
 import { MedicationFields } from '../treatmentFields/MedicationFields.tsx';
 import { EditScreen } from './EditScreen.tsx';
 import { RemoveMedicationButton } from './RemoveMedicationButton.tsx';
@@ -32,6 +33,8 @@ export function SwitchForm({
   const newIds = { medicationId: useRecordId(), scheduleId: useRecordId() };
   const confirmSwitch = useSwitchConfirmation(history, courses);
   const bounds = getSwitchDateBounds(history, courses);
+  const hasSchedule = !editedCourse || isTrackedFromStart(history, editedCourse);
+  const schedule = editedCourse && findFirstSchedule(history, editedCourse.medication.id);
   const form = useForm({
     resolver: zodResolver(createSwitchTextSchema(bounds, decimalSeparator)),
     defaultValues: {
@@ -39,9 +42,7 @@ export function SwitchForm({
         editedCourse && toCourseChoice(editedCourse),
         decimalSeparator,
       ),
-      schedule: toScheduleChoiceText(
-        editedCourse && findFirstSchedule(history, editedCourse.medication.id),
-      ),
+      schedule: hasSchedule ? toScheduleChoiceText(schedule) : null,
       startDate: editedCourse?.startDate ?? clampToBounds(history.today, bounds),
     },
   });
@@ -66,7 +67,11 @@ export function SwitchForm({
           if (!editedCourse) form.setValue('schedule.scheduleType', defaultScheduleType);
         }}
       />
-      <ScheduleStartFields bounds={bounds} />
+      {hasSchedule ? (
+        <ScheduleStartFields bounds={bounds} />
+      ) : (
+        <FormDateField control={form.control} name="startDate" label="Starting" {...bounds} />
+      )}
       <Caption>{MEDICAL_DISCLAIMER}</Caption>
     </EditScreen>
   );

@@ -53,13 +53,13 @@ export function useEarlierHistoryForm(
   }
 
   async function getWrites(answers: EarlierHistory): Promise<RecordWrite[] | null> {
-    const amountMg = Math.max(...answers.earlierLevels.map((level) => level.amountMg));
-    if (!(await confirmStrength({ ...untracked.medication, amountMg }))) return null;
+    for (const { medication, amountMg } of answers.earlierLevels)
+      if (!(await confirmStrength({ ...medication, amountMg }))) return null;
     if (!(await confirmWeight(answers))) return null;
 
     const weightEntries = listRecords(database, 'weightEntry');
     return [
-      ...getEarlierLevelWrites(untracked, answers),
+      ...getEarlierLevelWrites(history, untracked, answers),
       ...getEarlierWeightWrites({ untracked, profile, weightEntries }, answers),
     ];
   }
