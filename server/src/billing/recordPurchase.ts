@@ -2,8 +2,9 @@ import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { z } from 'zod';
 import type { UserStore } from '../account/UserStore.ts';
 import type { Dependencies } from '../Dependencies.ts';
-import type { BillingRecordStore, StoredPeriod } from './BillingRecordStore.ts';
+import type { BillingRecordStore } from './BillingRecordStore.ts';
 import type { VerifiedPurchase } from './PurchaseVerifier.ts';
+import { resolvePeriods } from './resolvePeriods.ts';
 
 // Deleting an account also deletes its refunds, so an older proof could hide one.
 const MAX_TRANSFER_PROOF_AGE_MINUTES = 60;
@@ -12,19 +13,6 @@ async function findBuyerId(users: UserStore, billingId: unknown): Promise<string
   const uuid = z.uuid().safeParse(billingId).data;
   const user = uuid ? await users.findUser('billingId', uuid.toLowerCase()) : null;
   return user?.id ?? null;
-}
-
-function mergePeriods(stored: StoredPeriod | undefined, reported: StoredPeriod): StoredPeriod {
-  if (!stored) return reported;
-  // A replayed proof or a late notification cannot undo a refund.
-  if (reported.reportedAt < stored.reportedAt) return stored;
-  return {
-    ...reported,
-    startsAt: stored.startsAt,
-    // Only a notification reports Apple's grace period, so a later proof must not shorten it.
-    expiresAt: stored.expiresAt > reported.expiresAt ? stored.expiresAt : reported.expiresAt,
-    revokedAt: reported.revokedAt === null ? null : (stored.revokedAt ?? reported.revokedAt),
-  };
 }
 
 async function revokeReplacedPurchase(
@@ -47,9 +35,8 @@ async function revokeReplacedPurchase(
 }
 
 /**
- * Stores the purchase's period for its owner and returns the owner's id. A purchase with no owner,
- * as after an account deletion, goes to `claimantId` if the proof is recent; otherwise nothing is
- * stored and the result is null.
+ * Stores the purchase's period for its owner and returns the owner's id, or null if it has none.
+ * `claimantId` is the account that sent the proof, or null for a store's notification.
  */
 export async function recordPurchase(
   { store, getNow }: Dependencies,
@@ -57,7 +44,8 @@ export async function recordPurchase(
   claimantId: string | null,
 ): Promise<string | null> {
   const { period } = purchase;
-  const isRecent =
+  const isTransferable =
+    claimantId === null ||
     differenceInMinutes(getNow(), period.reportedAt) < MAX_TRANSFER_PROOF_AGE_MINUTES;
 
   const ownerId = await store.runTransaction(async ({ users, billing, acquireLock }) => {
@@ -67,11 +55,12 @@ export async function recordPurchase(
     const userId =
       storedPeriod?.userId ??
       (await findBuyerId(users, purchase.billingId)) ??
-      periods.at(-1)?.userId ??
-      (isRecent ? claimantId : null);
+      (isTransferable ? (periods.at(-1)?.userId ?? claimantId) : null);
     if (userId === null) return null;
 
-    await billing.savePeriod(mergePeriods(storedPeriod, { ...period, userId }));
+    for (const resolvedPeriod of resolvePeriods(storedPeriod, { ...period, userId })) {
+      await billing.savePeriod(resolvedPeriod);
+    }
     await revokeReplacedPurchase(billing, purchase);
     return userId;
   });

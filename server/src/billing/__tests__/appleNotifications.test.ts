@@ -15,6 +15,17 @@ async function sendRefund({ setNow, signTransaction, sendNotification }) {
   await sendNotification('REFUND', { signedTransactionInfo });
 }
 
+async function signGracePeriod({ signPayload, signTransaction }) {
+  return {
+    signedTransactionInfo: await signTransaction(),
+    signedRenewalInfo: await signPayload({
+      environment: 'Production',
+      signedDate: Date.parse('2027-02-08'),
+      gracePeriodExpiresDate: Date.parse('2027-02-23T12:00:00Z'),
+    }),
+  };
+}
+
 describe('POST /billing/notifications/apple', () => {
   it('extends Pro once for a renewal that is delivered twice', async () => {
     const { user, signTransaction, sendProof, sendNotification } =
@@ -80,21 +91,23 @@ describe('POST /billing/notifications/apple', () => {
 
   it('keeps a grace period when the phone sends the transaction again', async () => {
     const fixture = await createAppStoreFixture(store);
-    const signedRenewalInfo = await fixture.signPayload({
-      environment: 'Production',
-      signedDate: Date.parse('2027-02-08'),
-      gracePeriodExpiresDate: Date.parse('2027-02-23T12:00:00Z'),
-    });
-    const signedTransactionInfo = await fixture.signTransaction();
-    await fixture.sendNotification('DID_FAIL_TO_RENEW', {
-      signedTransactionInfo,
-      signedRenewalInfo,
-    });
+    await fixture.sendNotification('DID_FAIL_TO_RENEW', await signGracePeriod(fixture));
     fixture.setNow('2027-02-09T12:00:00Z');
 
     const response = await fixture.sendProof(await fixture.signTransaction());
 
     expect(response.json().entitlement.expiresAt).toBe('2027-02-23T12:00:00.000Z');
+  });
+
+  it('grants a grace period whose notification arrives after a later proof', async () => {
+    const fixture = await createAppStoreFixture(store);
+    const gracePeriod = await signGracePeriod(fixture);
+    fixture.setNow('2027-02-09T12:00:00Z');
+    await fixture.sendProof(await fixture.signTransaction());
+
+    await fixture.sendNotification('DID_FAIL_TO_RENEW', gracePeriod);
+
+    expect((await fetchEntitlement(fixture.user)).expiresAt).toBe('2027-02-23T12:00:00.000Z');
   });
 
   it('answers 200 to an unknown notification type', async () => {

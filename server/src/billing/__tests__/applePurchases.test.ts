@@ -158,6 +158,39 @@ describe('purchase ownership', () => {
     expect(formatStatus(await sendProof(proof, await signIn()))).toBe('409 restore_required');
   });
 
+  it('does not accept a deleted account’s old proof after a resubscription', async () => {
+    const { user, signIn, signTransaction, sendProof, setNow } = await createAppStoreFixture(store);
+    const oldProof = await signTransaction({ expiresDate: Date.parse('2028-01-07') });
+    await user.sendRequest('DELETE', '/account');
+    setNow('2027-02-01T00:00:00Z');
+    const buyer = await signIn();
+    const resubscription = {
+      transactionId: '2',
+      appAccountToken: buyer.account.billingId,
+      purchaseDate: Date.parse('2027-02-01'),
+      expiresDate: Date.parse('2027-03-01'),
+    };
+    await sendProof(await signTransaction(resubscription), buyer);
+
+    await sendProof(oldProof, buyer);
+
+    expect((await fetchEntitlement(buyer)).expiresAt).toBe('2027-03-01T00:00:00.000Z');
+  });
+
+  it('gives a delayed renewal notification to the account that restored the purchase', async () => {
+    const { signTransaction, ...fixture } = await createAppStoreFixture(store);
+    await fixture.user.sendRequest('DELETE', '/account');
+    const claimant = await fixture.signIn();
+    await fixture.sendProof(await signTransaction(), claimant);
+    const renewal = { transactionId: '2', expiresDate: Date.parse('2027-03-07') };
+    const signedTransactionInfo = await signTransaction(renewal);
+    fixture.setNow('2027-02-08T12:00:00Z');
+
+    await fixture.sendNotification('DID_RENEW', { signedTransactionInfo });
+
+    expect((await fetchEntitlement(claimant)).expiresAt).toBe('2027-03-07T00:00:00.000Z');
+  });
+
   it('gives a resubscription on the same Apple Account to the account that paid', async () => {
     const { user, signIn, signTransaction, sendProof, setNow } = await createAppStoreFixture(store);
     await sendProof(await signTransaction());

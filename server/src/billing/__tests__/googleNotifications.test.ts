@@ -38,6 +38,26 @@ describe('POST /billing/notifications/google', () => {
     expect((await fetchEntitlement(fixture.user)).pro).toBe(false);
   });
 
+  it('keeps 20 referral days after 10 elapsed while the subscription was paused', async () => {
+    const { purchaseToken, user, ...fixture } = await createGooglePlayFixture(store);
+    const event = { subscriptionNotification: { purchaseToken } };
+    const code = (await fixture.signIn()).account.referralCode;
+    await fixture.sendProof();
+    await user.sendRequest('POST', '/referral/redeem', { code });
+    fixture.setNow('2027-01-22T12:00:00Z');
+    fixture.setSubscription({ subscriptionState: 'SUBSCRIPTION_STATE_PAUSED' });
+    await fixture.sendNotification(event);
+    fixture.setNow('2027-02-01T12:00:00Z');
+    fixture.setSubscription({
+      lineItems: [{ productId: 'evenstep.pro.monthly', expiryTime: '2027-03-01T12:00:00Z' }],
+    });
+
+    await fixture.sendNotification(event);
+    await fixture.sendProof();
+
+    expect((await fetchEntitlement(user)).expiresAt).toBe('2027-03-21T12:00:00.000Z');
+  });
+
   it('grants and acknowledges a purchase that the phone never sent', async () => {
     const { play, user, purchaseToken, sendNotification } = await createGooglePlayFixture(store);
 

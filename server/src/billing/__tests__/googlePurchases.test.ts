@@ -84,6 +84,14 @@ describe('POST /billing/purchases with a Google Play token', () => {
     expect((await fixture.sendProof()).json().entitlement.pro).toBe(false);
   });
 
+  it('grants Pro and answers 502 while the acknowledgement fails, so that the app retries', async () => {
+    const { play, user, sendProof } = await createGooglePlayFixture(store);
+    play.failureQueues.POST.push(503, 503, 503);
+
+    expect(formatStatus(await sendProof())).toBe('502 store_unavailable');
+    expect((await fetchEntitlement(user)).pro).toBe(true);
+  });
+
   it('answers 502 when Google refuses the server’s credentials with 401', async () => {
     const { play, sendProof } = await createGooglePlayFixture(store);
     play.failureQueues.GET.push(401);
