@@ -10,13 +10,13 @@ export async function syncChanges(
   tokenHash: string,
   request: SyncRequest,
 ): Promise<SyncResponse> {
-  // A cursor above the counter means that the database was restored from a backup.
-  const cursor = request.cursor > user.latestVersion ? 0 : request.cursor;
+  const wasDatabaseRestored = request.cursor > user.latestVersion;
+  const cursor = wasDatabaseRestored ? 0 : request.cursor;
   const order = request.pushNumber ? { tokenHash, pushNumber: request.pushNumber } : undefined;
   const { results, commit } = await pushChanges(dependencies, user.id, request.changes, order);
 
   // An up-to-date client lacks only what it has just pushed, which needs no query.
-  if (cursor === (commit?.previousVersion ?? user.latestVersion)) {
+  if (request.cursor === (commit?.previousVersion ?? user.latestVersion)) {
     const { latestVersion } = commit ?? user;
     return { results, changes: commit?.changes ?? [], cursor: latestVersion, latestVersion };
   }
@@ -25,5 +25,13 @@ export async function syncChanges(
   const throughVersion = cursor + PULL_PAGE_SIZE;
   const page = await dependencies.store.records.readPage(user.id, cursor, throughVersion);
   if (!page) throw createUnauthorizedError();
-  return { results, ...page, cursor: Math.min(throughVersion, page.latestVersion) };
+
+  // A client detects a restore by a `latestVersion` below its cursor, so its push must not count.
+  const { latestVersion } = wasDatabaseRestored ? user : page;
+  return {
+    results,
+    changes: page.changes,
+    cursor: Math.min(throughVersion, latestVersion),
+    latestVersion,
+  };
 }

@@ -1,5 +1,10 @@
 import { toRecordChange, toRecordChanges } from '@evenstep/core';
-import { createDoseLog, createRecordsOfEveryType, createSymptom } from '@evenstep/core/test';
+import {
+  createDoseLog,
+  createProfile,
+  createRecordsOfEveryType,
+  createSymptom,
+} from '@evenstep/core/test';
 import { describe, expect, it, vi } from 'vitest';
 import { sendSync } from '../../../test/syncRequests.ts';
 import { createTestUser, TEST_NOW } from '../../../test/testApp.ts';
@@ -81,11 +86,41 @@ describe('POST /sync: pull', () => {
     expect(readPage).not.toHaveBeenCalled();
   });
 
-  it('restarts from 0 when the cursor is above the counter before the push', async () => {
+  it('returns all 17 significant digits of a number', async () => {
     const user = await createTestUser(store);
-    const changes = createChanges(6);
-    await sendSync(user, changes.slice(0, 1));
+    await sendSync(user, [
+      toRecordChange('profile', createProfile({ heightCm: 167.64000000000001 })),
+    ]);
 
-    expect(await sendSync(user, changes.slice(1), 3)).toMatchObject({ changes, cursor: 6 });
+    expect((await sendSync(user)).changes[0].fields.heightCm).toBe(167.64000000000001);
+  });
+});
+
+describe('POST /sync: a cursor above the counter, as after a database restore', () => {
+  it('restarts the pull from 0', async () => {
+    const user = await createTestUser(store);
+    const changes = createChanges(2);
+    await sendSync(user, changes);
+
+    expect(await sendSync(user, [], 3)).toMatchObject({ changes, cursor: 2, latestVersion: 2 });
+  });
+
+  it('gets a lower latestVersion even when its push raises the counter above it', async () => {
+    const user = await createTestUser(store);
+    await sendSync(user, createChanges(1));
+
+    expect(await sendSync(user, createChanges(5), 3)).toMatchObject({
+      cursor: 1,
+      latestVersion: 1,
+    });
+  });
+
+  it('stores its push, which the next page returns', async () => {
+    const user = await createTestUser(store);
+    const changes = createChanges(5);
+
+    const { cursor } = await sendSync(user, changes, 3);
+
+    expect((await sendSync(user, [], cursor)).changes).toEqual(changes);
   });
 });
