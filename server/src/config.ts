@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 export type Environment = Record<string, string | undefined>;
 
-/** Its message names variables and never holds their values, so it is safe to print. */
+/** Its message names a variable and never holds a secret, so it is safe to print. */
 export class ConfigError extends Error {}
 
 /** Parses `environment` with `schema`. A blank variable counts as missing. */
@@ -56,9 +56,17 @@ const proxyAddressSchema = z.union(
   'expected comma-separated IP addresses, CIDR ranges, "loopback", "linklocal" or "uniquelocal"',
 );
 
+export const databaseUrlSchema = z.url({
+  protocol: /^postgres(ql)?$/,
+  error: 'expected a postgres:// URL with a percent-encoded password',
+});
+
 const configSchema = z.object({
-  DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'expected a postgres:// URL'),
-  SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'expected an smtp:// or smtps:// URL' }),
+  DATABASE_URL: databaseUrlSchema,
+  SMTP_URL: z.url({
+    protocol: /^smtps?$/,
+    error: 'expected an smtp:// or smtps:// URL with a percent-encoded password',
+  }),
   MAIL_FROM: z.string().includes('@', 'expected an email address'),
   SERVER_SECRET: z.string().min(32, 'expected at least 32 characters'),
   HOST: z.string().default('0.0.0.0'),

@@ -8,12 +8,18 @@ import { promisify } from 'node:util';
 import { onTestFinished } from 'vitest';
 
 function findBinaryDirectory() {
+  // A client-only package such as Homebrew's libpq has initdb but no server.
   const directory = [
     ...(process.env.PATH ?? '').split(delimiter),
     spawnSync('pg_config', ['--bindir'], { encoding: 'utf8' }).stdout?.trim(),
     ...globSync('/usr/lib/postgresql/*/bin'),
-  ].find((candidate) => candidate && existsSync(join(candidate, 'initdb')));
-  if (!directory) throw new Error('Cannot find initdb. Add PostgreSQL’s bin directory to PATH.');
+  ].find((candidate) => candidate && existsSync(join(candidate, 'postgres')));
+  if (!directory) {
+    throw new Error(
+      'Cannot find the postgres executable, which this test starts. Install the PostgreSQL server ' +
+        'on this machine and add its bin directory to PATH.',
+    );
+  }
   return directory;
 }
 
@@ -39,7 +45,8 @@ export async function startPostgresCluster() {
   if (owner) chownSync(directory, owner.uid, owner.gid);
 
   async function runBinary(name: string, parameters: string[]) {
-    const options = { cwd: directory, ...owner };
+    // On macOS, PostgreSQL does not start without a valid locale.
+    const options = { cwd: directory, env: { PATH: process.env.PATH, LC_ALL: 'C' }, ...owner };
     await promisify(execFile)(join(binaryDirectory, name), ['-D', 'data', ...parameters], options);
   }
   const serverOptions = `-h 127.0.0.1 -p ${port} -k ''`;

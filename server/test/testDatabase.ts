@@ -6,7 +6,15 @@ export interface TestDatabase {
   drop(): Promise<void>;
 }
 
-const ADMIN_URL = process.env.TEST_DATABASE_URL || 'postgres://localhost/postgres';
+const DEFAULT_ADMIN_URL = 'postgres://localhost/postgres';
+const ADMIN_URL = process.env.TEST_DATABASE_URL || DEFAULT_ADMIN_URL;
+
+const SETUP_MESSAGE = `Cannot create a test database at TEST_DATABASE_URL (default ${DEFAULT_ADMIN_URL}).
+Start PostgreSQL and use a role with CREATEDB. On Debian or Ubuntu:
+
+  sudo -u postgres createuser --createdb --pwprompt evenstep
+  export TEST_DATABASE_URL=postgres://evenstep:PASSWORD@localhost/postgres
+`;
 
 /** Runs one statement on a new connection and returns its rows. */
 export async function runQuery(databaseUrl: string, statement: string): Promise<QueryResultRow[]> {
@@ -34,27 +42,27 @@ export async function readAllTables(
   return rowsByTable;
 }
 
+async function dropDatabase(name: string): Promise<void> {
+  // WITH (FORCE) fails for a role that may not terminate an autovacuum worker.
+  await runQuery(
+    ADMIN_URL,
+    `select pg_terminate_backend(pid) from pg_stat_activity where datname = '${name}' and usename = current_user`,
+  );
+  await runQuery(ADMIN_URL, `drop database if exists ${name}`);
+}
+
 /** Creates an empty database with a random name on the server at TEST_DATABASE_URL. */
 export async function createTestDatabase(): Promise<TestDatabase> {
   const name = `evenstep_test_${randomBytes(8).toString('hex')}`;
-  const url = new URL(ADMIN_URL);
-  url.pathname = name;
-
   try {
-    await runQuery(ADMIN_URL, `create database ${name}`);
-  } catch (cause) {
-    throw new Error(
-      `Cannot create a test database on PostgreSQL at ${url.host}. Start PostgreSQL and set ` +
-        'TEST_DATABASE_URL to a role with CREATEDB, such as ' +
-        'postgres://user:password@localhost/postgres.',
-      { cause },
+    const url = new URL(ADMIN_URL);
+    url.pathname = name;
+    await runQuery(
+      ADMIN_URL,
+      `create database ${name} template template0 encoding 'UTF8' locale 'C'`,
     );
+    return { url: url.href, drop: () => dropDatabase(name) };
+  } catch (cause) {
+    throw new Error(SETUP_MESSAGE, { cause });
   }
-
-  return {
-    url: url.href,
-    async drop() {
-      await runQuery(ADMIN_URL, `drop database if exists ${name} with (force)`);
-    },
-  };
 }

@@ -3,6 +3,14 @@ import { migrateDatabase } from '../src/db/migrateDatabase.ts';
 import { createPostgresStore } from '../src/db/postgresStore.ts';
 import { createTestDatabase, runQuery } from './testDatabase.ts';
 
+// Non-default values expose any dependence on the operator's PostgreSQL configuration.
+const DATABASE_SETTINGS = [
+  `TimeZone = 'America/St_Johns'`,
+  `DateStyle = 'SQL, DMY'`,
+  `extra_float_digits = 0`,
+  `default_transaction_isolation = 'repeatable read'`,
+];
+
 /** Returns a store on a new PostgreSQL database, which is dropped after the file's tests. */
 export async function createTestStore() {
   const database = await createTestDatabase();
@@ -17,6 +25,9 @@ export async function createTestStore() {
     await database.drop();
   });
 
+  const name = new URL(database.url).pathname.slice(1);
+  const statements = DATABASE_SETTINGS.map((setting) => `alter database ${name} set ${setting}`);
+  await runQuery(database.url, statements.join(';'));
   await migrateDatabase(database.url);
   return { store, databaseUrl: database.url };
 }

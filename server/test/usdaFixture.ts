@@ -1,7 +1,6 @@
-import { mkdtemp, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { onTestFinished } from 'vitest';
+import { createTemporaryDirectory } from './temporaryFiles.ts';
 
 const DEFAULT_RECORD = {
   barcode: '012345678905',
@@ -35,9 +34,7 @@ function formatCsv(rows: object[]) {
 
 /** Writes invented records in USDA's layout to a directory that is removed after the test. */
 export async function writeUsdaDirectory(...overrides: Partial<typeof DEFAULT_RECORD>[]) {
-  const directory = await mkdtemp(join(tmpdir(), 'evenstep-usda-'));
-  onTestFinished(() => rm(directory, { recursive: true }));
-
+  const directory = await createTemporaryDirectory();
   const records = overrides.map((fields, index) => ({
     ...DEFAULT_RECORD,
     ...fields,

@@ -1,8 +1,6 @@
 import { generateKeyPairSync } from 'node:crypto';
-import { mkdtempDisposable, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
-import { describe, expect, it, onTestFinished } from 'vitest';
+import { describe, expect, it } from 'vitest';
+import { writeTemporaryFile } from '../../test/temporaryFiles.ts';
 import { configureAppleIdClient } from '../appleSignIn/configureAppleIdClient.ts';
 import { createPurchaseVerifiers } from '../billing/createPurchaseVerifiers.ts';
 import { readConfig } from '../config.ts';
@@ -15,14 +13,6 @@ const ENVIRONMENT = {
 };
 
 const getNow = () => new Date();
-
-async function writeTemporaryFile(content) {
-  const directory = await mkdtempDisposable(join(tmpdir(), 'evenstep-'));
-  onTestFinished(() => directory.remove());
-  const path = join(directory.path, 'key');
-  await writeFile(path, content);
-  return path;
-}
 
 describe('readConfig', () => {
   it('listens on port 3000 and trusts no proxy by default', () => {
@@ -39,6 +29,19 @@ describe('readConfig', () => {
     expect(() => readConfig({ ...ENVIRONMENT, SERVER_SECRET: 'short' })).toThrow(
       /^Invalid environment variable SERVER_SECRET: expected at least 32 characters$/,
     );
+  });
+
+  it('says that a password needs percent-encoding', () => {
+    const environment = { ...ENVIRONMENT, DATABASE_URL: 'postgres://user:p#ss@localhost/evenstep' };
+
+    expect(() => readConfig(environment)).toThrow(/DATABASE_URL: .* percent-encoded password$/);
+  });
+
+  it.each([
+    'postgres:///evenstep?host=/run/postgresql',
+    'postgresql://user:p%23ss@db:5433/evenstep',
+  ])('accepts DATABASE_URL=%s', (url) => {
+    expect(readConfig({ ...ENVIRONMENT, DATABASE_URL: url }).DATABASE_URL).toBe(url);
   });
 
   it('reads TRUST_PROXY as a list', () => {

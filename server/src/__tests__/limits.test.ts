@@ -1,9 +1,9 @@
 import { toRecordChange } from '@evenstep/core';
 import { createDoseLog, createMedication } from '@evenstep/core/test';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import { formatStatus } from '../../test/responses.ts';
 import { sendSync } from '../../test/syncRequests.ts';
-import { createEmail, createTestApp, createTestUser } from '../../test/testApp.ts';
+import { createEmail, createTestApp, createTestUser, TEST_NOW } from '../../test/testApp.ts';
 import { createTestStore } from '../../test/testStore.ts';
 
 const { store } = await createTestStore();
@@ -119,6 +119,9 @@ describe('rate limits', () => {
 
   it('allows 1,200 requests a minute for an IP address, counted before authentication', async () => {
     const { sendRequest } = await createTestApp({ store });
+    // The in-memory counter reads the system clock, and its window must not end during the test.
+    using getSystemTime = vi.spyOn(Date, 'now');
+    getSystemTime.mockReturnValue(Date.parse(TEST_NOW));
     for (let count = 1; count < 1200; count++) await sendRequest('GET', '/account');
 
     expect(formatStatus(await sendRequest('GET', '/account'))).toBe('401 unauthorized');

@@ -1,10 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { mkdtempDisposable, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import { describe, expect, it } from 'vitest';
 import { createAppStoreSigner } from '../../test/appStoreSigner.ts';
 import { createDeployment, spawnServerProcess } from '../../test/productionServer.ts';
+import { writeTemporaryFile } from '../../test/temporaryFiles.ts';
 import { createTestStore } from '../../test/testStore.ts';
 
 const { store, databaseUrl } = await createTestStore();
@@ -32,13 +30,11 @@ describe('the production entry point', () => {
   });
 
   it('refuses the proof of the billing stand-in', async () => {
-    await using directory = await mkdtempDisposable(join(tmpdir(), 'evenstep-'));
-    const certificatePath = join(directory.path, 'root.cer');
-    await writeFile(certificatePath, (await createAppStoreSigner()).rootCertificate);
+    const { rootCertificate } = await createAppStoreSigner();
     const { startInstance, fetchToken } = await createDeployment(databaseUrl, {
       APP_STORE_BUNDLE_ID: 'com.example.evenstep',
       APP_STORE_APP_ID: '1234567890',
-      APP_STORE_ROOT_CERTIFICATE_FILE: certificatePath,
+      APP_STORE_ROOT_CERTIFICATE_FILE: await writeTemporaryFile(rootCertificate),
     });
     const instance = await startInstance();
     const token = await fetchToken(instance);

@@ -13,8 +13,8 @@ import { generatePlan } from './generatePlan.ts';
 import { recognizeMeal } from './recognizeMeal.ts';
 import { sanitizePhoto } from './sanitizePhoto.ts';
 
-const MEAL_LIMIT = { name: 'ai-meal', maxCount: 30, windowMinutes: 60 };
-const PLAN_LIMIT = { name: 'ai-plan', maxCount: 10, windowMinutes: 60 };
+const MEAL_LIMIT = { name: 'ai_meal', maxCount: 30, windowMinutes: 60 };
+const PLAN_LIMIT = { name: 'ai_plan', maxCount: 10, windowMinutes: 60 };
 
 const JSON_ENVELOPE_BYTES = 1024;
 

@@ -11,6 +11,13 @@ import type { Store, SubStores, Transaction } from './Store.ts';
 
 const STATEMENT_TIMEOUT_MS = 30_000;
 
+// The `instant` column parses ISO dates, numbers need all their digits, and a transaction must see
+// the commit that released its lock. A database or role can have other defaults.
+const SESSION_SETTINGS = `
+  set DateStyle = 'ISO';
+  set extra_float_digits = 1;
+  set default_transaction_isolation = 'read committed'`;
+
 function createSubStores(database: Database): SubStores {
   return {
     users: createPostgresUserStore(database),
@@ -37,6 +44,7 @@ function createPool(databaseUrl: string, onConnectionError: (error: Error) => vo
     statement_timeout: STATEMENT_TIMEOUT_MS,
     idle_in_transaction_session_timeout: STATEMENT_TIMEOUT_MS,
     keepAlive: true,
+    onConnect: (client) => client.query(SESSION_SETTINGS),
   });
   // An 'error' event with no listener ends the process, and the pool covers only idle clients.
   pool.on('error', onConnectionError);

@@ -1,13 +1,13 @@
 import { resolve } from 'node:path';
 import { z } from 'zod';
-import { ConfigError, parseEnvironment } from '../config.ts';
+import { ConfigError, databaseUrlSchema, parseEnvironment } from '../config.ts';
 import { migrateDatabase } from '../db/migrateDatabase.ts';
 import { createPostgresStore } from '../db/postgresStore.ts';
 import { ImportError } from './ImportError.ts';
 import { importProducts } from './importProducts.ts';
 
 const environmentSchema = z.object({
-  DATABASE_URL: z.string(),
+  DATABASE_URL: databaseUrlSchema,
   /** npm runs a script in the project's root, and sets this to the caller's directory. */
   INIT_CWD: z.string().default('.'),
 });

@@ -1,7 +1,8 @@
-import { cp, mkdtempDisposable, readFile, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { cp, readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { describe, expect, it, onTestFinished } from 'vitest';
+import { startPostgresCluster } from '../../../test/postgresCluster.ts';
+import { createTemporaryDirectory } from '../../../test/temporaryFiles.ts';
 import { createTestDatabase, readAllTables, runQuery } from '../../../test/testDatabase.ts';
 import { migrateDatabase, MIGRATIONS_DIRECTORY } from '../migrateDatabase.ts';
 
@@ -39,20 +40,45 @@ describe('migrateDatabase', () => {
     expect(await listAppliedMigrations(url)).toHaveLength((await readJournal()).entries.length);
   });
 
+  it('names DATABASE_URL and the cause when it cannot connect', async () => {
+    const { url, drop } = await createTestDatabase();
+    await drop();
+
+    await expect(migrateDatabase(url)).rejects.toThrow(
+      /^Cannot connect to DATABASE_URL: .*evenstep_test_/,
+    );
+  });
+
+  it('refuses a database whose encoding cannot store every character', async () => {
+    const { url } = await startPostgresCluster();
+    await runQuery(url, `create database latin template template0 encoding 'LATIN1'`);
+
+    await expect(migrateDatabase(new URL('latin', url).href)).rejects.toThrow(
+      'The database of DATABASE_URL has encoding LATIN1; expected UTF8',
+    );
+  });
+
+  it('refuses a role that cannot create tables', async () => {
+    const { url } = await startPostgresCluster();
+    await runQuery(url, 'create role reader login');
+
+    await expect(migrateDatabase(`${url}?user=reader`)).rejects.toThrow('lacks CREATE');
+  });
+
   it('leaves the database untouched when a migration fails', async () => {
     const url = await createDatabaseUrl();
     await migrateDatabase(url);
     await runQuery(url, `insert into nonces values ('hash', now())`);
     const readState = async () => [await readAllTables(url), await listAppliedMigrations(url)];
     const expectedState = await readState();
-    await using directory = await mkdtempDisposable(join(tmpdir(), 'evenstep-'));
-    await writeMigrations(directory.path, [
+    const directory = await createTemporaryDirectory();
+    await writeMigrations(directory, [
       'delete from nonces',
       'drop table dose_logs',
       'select 1 / 0',
     ]);
 
-    await expect(migrateDatabase(url, directory.path)).rejects.toThrow('select 1 / 0');
+    await expect(migrateDatabase(url, directory)).rejects.toThrow('select 1 / 0');
 
     expect(await readState()).toEqual(expectedState);
   });
