@@ -2,7 +2,7 @@ import type { PlannedExercise, SetLog, UnitSystem } from '../records/index.ts';
 import { findExercise } from './exerciseCatalog.ts';
 import type { PlanDraft } from './planDraft.ts';
 import type { PlanProgress } from './planProgress.ts';
-import { calculateNextTargetWeight } from './progressiveOverload.ts';
+import { calculateNextTargetWeight, getBaseWeight } from './progressiveOverload.ts';
 import { roundAdjustedWeight, roundStartingWeight } from './weightRounding.ts';
 
 export interface ExerciseTarget {
@@ -38,10 +38,10 @@ export function listExerciseTargets(input: {
       sessions,
     });
     const lastSets = sessions.at(-1) ?? [];
-    const roundWeight = sessions.length === 0 ? roundStartingWeight : roundAdjustedWeight;
-    // The user's equipment can make any weight that they have lifted.
-    const wasLifted = lastSets.some(({ weightKg }) => weightKg === exactKg);
-    const weightKg = wasLifted ? exactKg : roundWeight(exactKg, input.unitSystem);
+    const weightKg =
+      lastSets.length === 0
+        ? roundStartingWeight(exactKg, input.unitSystem)
+        : roundAdjustedWeight(exactKg, getBaseWeight(lastSets), input.unitSystem);
     return { plannedExercise, weightKg, lastSets };
   });
 }

@@ -5,7 +5,7 @@ export * from './exerciseTargets.ts';
 export * from './planDraft.ts';
 export * from './planProgress.ts';
 export * from './planRules.ts';
-export * from './progressiveOverload.ts';
+export { calculateNextTargetWeight } from './progressiveOverload.ts';
 export { isSetDone, type SetTextFormat } from './setText.ts';
 export { roundStartingWeight } from './weightRounding.ts';
 export * from './workoutForm.ts';

@@ -16,6 +16,11 @@ interface OverloadInput {
   sessions: Pick<SetLog, 'reps' | 'weightKg'>[][];
 }
 
+/** Returns the weight that the next target starts from: the lightest of one workout's `sets`. */
+export function getBaseWeight(sets: Pick<SetLog, 'weightKg'>[]): number {
+  return Math.min(...sets.map(({ weightKg }) => weightKg));
+}
+
 export function calculateNextTargetWeight({ plannedExercise, sessions }: OverloadInput): number {
   const { sets: plannedSetCount, repMin, repMax, isArmIsolation } = plannedExercise;
   const incrementKg = isArmIsolation ? ARM_ISOLATION_INCREMENT_KG : INCREMENT_KG;
@@ -24,7 +29,7 @@ export function calculateNextTargetWeight({ plannedExercise, sessions }: Overloa
 
   for (const sets of sessions) {
     if (sets.length === 0) continue;
-    const baseKg = Math.min(...sets.map(({ weightKg }) => weightKg));
+    const baseKg = getBaseWeight(sets);
     const hasReachedRepMax =
       sets.length >= plannedSetCount && sets.every(({ reps }) => reps >= repMax);
     failureCount = sets.some(({ reps }) => reps < repMin) ? failureCount + 1 : 0;

@@ -2,33 +2,46 @@ import { roundNumber } from '../numbers/index.ts';
 import type { UnitSystem } from '../records/index.ts';
 import { fromKilograms, toKilograms } from '../weight/index.ts';
 
+const MIN_LOADABLE_POUNDS = 1;
+
 export function roundToStep(value: number, step: number): number {
   return roundNumber(value / step, 0) * step;
 }
 
-/** Returns, in kg, the nearest weight that equipment marked in the user's unit can make. */
-function roundToLoadableWeight(
-  weightKg: number,
-  unitSystem: UnitSystem,
-  getPoundStep: (pounds: number) => number,
-): number {
-  if (unitSystem === 'metric') return weightKg;
-  const pounds = fromKilograms(weightKg, unitSystem);
-  const isMultipleOfHalfPound = toKilograms(roundToStep(pounds, 0.5), unitSystem) === weightKg;
-  if (isMultipleOfHalfPound) return weightKg;
-
-  const step = getPoundStep(pounds);
-  return toKilograms(Math.max(roundToStep(pounds, step), step), unitSystem);
+function wasEnteredInPounds(weightKg: number): boolean {
+  const pounds = roundNumber(fromKilograms(weightKg, 'imperial'), 1);
+  return weightKg % 0.25 !== 0 && toKilograms(pounds, 'imperial') === weightKg;
 }
 
+function getStartingStepPounds(pounds: number): number {
+  if (pounds < 5) return 1;
+  return pounds < 20 ? 2.5 : 5;
+}
+
+/**
+ * Returns, in kg, the nearest weight that equipment marked in the user's unit can make. A weight
+ * that was entered in pounds, as in a repeated plan, is unchanged.
+ */
 export function roundStartingWeight(weightKg: number, unitSystem: UnitSystem): number {
-  return roundToLoadableWeight(weightKg, unitSystem, (pounds) => {
-    if (pounds < 5) return 1;
-    return pounds < 20 ? 2.5 : 5;
-  });
+  if (unitSystem === 'metric' || weightKg === 0 || wasEnteredInPounds(weightKg)) return weightKg;
+  const pounds = fromKilograms(weightKg, unitSystem);
+  const loadablePounds = roundToStep(pounds, getStartingStepPounds(pounds));
+  return toKilograms(Math.max(loadablePounds, MIN_LOADABLE_POUNDS), unitSystem);
 }
 
-/** Its steps are finer than those of a starting weight, so that a rise or a fall is not undone. */
-export function roundAdjustedWeight(weightKg: number, unitSystem: UnitSystem): number {
-  return roundToLoadableWeight(weightKg, unitSystem, (pounds) => (pounds < 10 ? 1 : 2.5));
+/** Like `roundStartingWeight`, with finer steps, for a target that follows a workout at `baseKg`. */
+export function roundAdjustedWeight(
+  weightKg: number,
+  baseKg: number,
+  unitSystem: UnitSystem,
+): number {
+  if (unitSystem === 'metric' || weightKg === baseKg) return weightKg;
+  const pounds = fromKilograms(weightKg, unitSystem);
+  if (pounds < MIN_LOADABLE_POUNDS) return baseKg;
+
+  const step = pounds < 10 ? 1 : 2.5;
+  const nearestKg = toKilograms(roundToStep(pounds, step), unitSystem);
+  // 10% of a light weight is less than half a step, so the nearest step would cancel a deload.
+  const cancelsDeload = weightKg < baseKg && nearestKg >= baseKg;
+  return cancelsDeload ? toKilograms(Math.floor(pounds / step) * step, unitSystem) : nearestKg;
 }

@@ -3,6 +3,7 @@ import type { PlannedExercise, SetLog, UnitSystem } from '../records/index.ts';
 import { fromKilograms, WEIGHT_UNITS } from '../weight/index.ts';
 import { findExercise } from './exerciseCatalog.ts';
 import type { MuscleGroup } from './exercises/Exercise.ts';
+import { getBaseWeight } from './progressiveOverload.ts';
 
 type RepRange = Pick<PlannedExercise, 'repMin' | 'repMax'>;
 type SetResult = Pick<SetLog, 'reps' | 'weightKg'>;
@@ -69,7 +70,7 @@ export function formatTargetChange(
   unitSystem: UnitSystem,
 ): string | null {
   if (target.lastSets.length === 0) return null;
-  const changeKg = target.weightKg - Math.min(...target.lastSets.map(({ weightKg }) => weightKg));
+  const changeKg = target.weightKg - getBaseWeight(target.lastSets);
   if (changeKg === 0) return null;
   return `${changeKg > 0 ? 'Up' : 'Down'} ${formatLiftedWeight(Math.abs(changeKg), unitSystem)}`;
 }

@@ -76,8 +76,24 @@ describe('a target in pounds', () => {
     ['falls from 5 lb to 4 lb', getTarget(5, [5, 5]), 4],
     ['falls from 7.5 lb to 7 lb', getTarget(7.5, [5, 5]), 7],
     ['falls from 10 lb to 9 lb', getTarget(10, [5, 5]), 9],
+    ['falls from 6 lb to 5 lb', getTarget(6, [5, 5]), 5],
+    ['falls from 3 lb to 2 lb', getTarget(3, [5, 5], 'dumbbell_curl'), 2],
+    ['falls from 185.5 lb to 167.5 lb', getTarget(185.5, [5, 5]), 167.5],
+    ['does not fall below 1 lb', getTarget(1, [5, 5]), 1],
+    ['does not rise from 0.5 lb after two failures', getTarget(0.5, [5, 5]), 0.5],
   ])('%s', (_title, target, expectedPounds) => {
     expect(toLiftedWeight(target.weightKg, 'imperial')).toBe(expectedPounds);
+  });
+
+  it.each([
+    ['barbell_squat', 45, 245],
+    ['dumbbell_curl', 10, 110],
+  ])('for %s goes from %d lb to %d lb in 40 increments', (exerciseId, start, expectedPounds) => {
+    let pounds = start;
+    for (let count = 0; count < 40; count++)
+      pounds = toLiftedWeight(getTarget(pounds, [10], exerciseId).weightKg, 'imperial');
+
+    expect(pounds).toBe(expectedPounds);
   });
 
   it.each([
@@ -113,6 +129,9 @@ it.each([
   [10, 20],
   [20, 45],
   [5.443, 12],
+  [3.992, 8.8],
+  [11.975, 26.4],
+  [75.75, 165],
 ])('roundStartingWeight turns %d kg into %d lb', (weightKg, expectedPounds) => {
   expect(toLiftedWeight(roundStartingWeight(weightKg, 'imperial'), 'imperial')).toBe(
     expectedPounds,
