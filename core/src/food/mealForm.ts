@@ -43,25 +43,29 @@ export function getDefaultMealTime(date: LocalDate | undefined, now: Date): Reco
   return toRecordTime(date && date < getDeviceDate(now) ? toDeviceDateTime(date, '12:00') : now);
 }
 
-/** Returns the writes that replace a meal. Foods take `storedItemIds` in order; spare ids are deleted. */
+export function getMealPhotoPath(mealId: string): string {
+  return `${mealId}.jpg`;
+}
+
+/** Returns the writes that replace a meal. Foods take `editedItemIds` in order; unused ids are deleted. */
 export function toMealSaveWrites(input: {
   meal: RecordFields<'meal'> & { id: string };
   foods: readonly FoodFields[];
-  storedItemIds: readonly string[];
+  editedItemIds: readonly string[];
   createId: () => string;
 }): RecordWrite[] {
-  const { meal, foods, storedItemIds, createId } = input;
+  const { meal, foods, editedItemIds, createId } = input;
   return [
     toSaveWrite('meal', meal),
     ...foods.map((food, itemIndex) =>
       toSaveWrite('foodItem', {
         ...food,
-        id: storedItemIds[itemIndex] ?? createId(),
+        id: editedItemIds[itemIndex] ?? createId(),
         mealId: meal.id,
         itemIndex,
       }),
     ),
-    ...storedItemIds.slice(foods.length).map((id) => toDeleteWrite('foodItem', id)),
+    ...editedItemIds.slice(foods.length).map((id) => toDeleteWrite('foodItem', id)),
   ];
 }
 

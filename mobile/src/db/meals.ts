@@ -6,11 +6,12 @@ import {
   type FoodItem,
   type Meal,
 } from '@evenstep/core';
-import { between, eq, isNotNull, sql } from 'drizzle-orm';
+import { between, eq, sql } from 'drizzle-orm';
 import type { Database } from '../services/databaseFiles/DatabaseFiles.ts';
 import { cacheStatement } from './cacheStatement.ts';
 import { getRecordColumns } from './recordTables.ts';
 import { foodItems, meals } from './schema/food.ts';
+import { tombstones } from './schema/local.ts';
 
 const IS_IN_BOUNDS = between(meals.eatenAt, sql.placeholder('earliest'), sql.placeholder('latest'));
 
@@ -47,8 +48,11 @@ export function listMealsInRange(
   };
 }
 
-export function listMealPhotoPaths(database: Database): string[] {
-  const { photoPath } = meals;
-  const rows = database.select({ photoPath }).from(meals).where(isNotNull(photoPath)).all();
-  return rows.flatMap((row) => row.photoPath ?? []);
+export function listDeletedMealIds(database: Database): string[] {
+  return database
+    .select({ id: tombstones.id })
+    .from(tombstones)
+    .where(eq(tombstones.recordType, 'meal'))
+    .all()
+    .map(({ id }) => id);
 }

@@ -18,7 +18,7 @@ import { DaySelector } from './DaySelector.tsx';
 import { foodDayQuery, nutritionTargetsQuery } from './foodQueries.ts';
 import { openMealRoute } from './mealRoutes.ts';
 import { MealRow } from './MealRow.tsx';
-import { useUnusedPhotoCleanup } from './photos/useUnusedPhotoCleanup.ts';
+import { usePhotoCleanup } from './photos/usePhotoCleanup.ts';
 import { TargetProgress } from './TargetProgress.tsx';
 
 export function FoodScreen(): ReactNode {
@@ -28,7 +28,7 @@ export function FoodScreen(): ReactNode {
   const date = pastDate ?? today;
   const { meals, totals } = useQuery(foodDayQuery, date);
   const targets = useQuery(nutritionTargetsQuery, today);
-  useUnusedPhotoCleanup();
+  usePhotoCleanup();
 
   return (
     <TabScreen

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AxiosError } from 'axios';
 import { enterText, pressButton, renderApp, selectOption } from '../../../../test/index.ts';
 import { createMealRecords, enterFields, getNutrientTexts } from './foodTestSupport.ts';
 
@@ -41,6 +42,16 @@ it('saves the chosen serving of a scanned product', async () => {
   expect(app.listRecords('foodItem')).toMatchObject([
     { name: 'Vanilla shake (Acme)', grams: 150, kcal: 75, proteinG: 15, barcode: BARCODE },
   ]);
+});
+
+it('shows that a product’s unknown carbs count as 0', async () => {
+  const app = await openScanner();
+  app.stubLookup(BARCODE);
+
+  await scanBarcode();
+
+  expect(await screen.findByText('Blank carbs or fat count as 0 g.')).toBeVisible();
+  expect(getNutrientTexts()).toEqual(['30', '150', '', '3']);
 });
 
 it('makes one lookup for repeated reports of a code, also after a failure', async () => {
@@ -92,8 +103,11 @@ it('opens manual entry on a 404, and finds that entry at the next scan', async (
   expect(getNutrientTexts()).toEqual(['17', '100', '0', '0']);
 });
 
-it('shows "Needs connection" without a response, and retries with the scanned digits', async () => {
+it('shows "Needs connection" after a timeout, and retries with the scanned digits', async () => {
   const app = await openScanner();
+  app.network.stubRoute(`GET /food/barcode/${BARCODE}`, () =>
+    Promise.reject(new AxiosError('timeout exceeded', AxiosError.ECONNABORTED)),
+  );
   await scanBarcode();
   expect(await screen.findByText(/^Needs connection/)).toBeVisible();
 
@@ -108,6 +122,16 @@ it('finds a previously logged barcode offline', async () => {
   app.network.goOffline();
 
   await scanBarcode();
+
+  expect(await screen.findByDisplayValue('Greek yogurt')).toBeVisible();
+});
+
+it('finds a previously logged EAN-8 offline when its digits are also a UPC-E', async () => {
+  const app = await openScanner({ records: createMealRecords({ barcode: '00000001234565' }) });
+  app.network.goOffline();
+
+  await enterText('Barcode number', '01234565');
+  await pressButton('Look up');
 
   expect(await screen.findByDisplayValue('Greek yogurt')).toBeVisible();
 });

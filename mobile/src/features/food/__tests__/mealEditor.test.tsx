@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import {
   createFoodItem,
   enterText,
@@ -36,6 +37,28 @@ describe('manual entry', () => {
     expect(app.listRecords('foodItem')).toMatchObject([
       { name: 'Egg', grams: null, proteinG: 6, kcal: 70, carbsG: 0, fatG: 4.8 },
     ]);
+  });
+
+  it('says that blank carbs and fat count as 0, until both are entered', async () => {
+    await openManualEntry();
+    await enterText('Carbs (g)', '1');
+    expect(screen.getByText('Blank carbs or fat count as 0 g.')).toBeVisible();
+
+    await enterText('Fat (g)', '5');
+
+    expect(screen.queryByText('Blank carbs or fat count as 0 g.')).toBeNull();
+  });
+
+  it('stores one food after a second tap on Save', async () => {
+    const app = await openManualEntry();
+    await enterFields(EGG_FIELDS);
+    // On a phone, the screen stays mounted during its closing animation.
+    jest.spyOn(router, 'dismissAll').mockImplementationOnce(() => undefined);
+
+    await pressButton('Save meal');
+    await pressButton('Save meal');
+
+    expect(app.listRecords('foodItem')).toHaveLength(1);
   });
 
   it('logs to the selected day', async () => {
@@ -141,7 +164,7 @@ describe('a saved meal', () => {
     return records;
   }
 
-  it('takes another food', async () => {
+  it('saves an added food', async () => {
     const app = await openSavedMeal();
 
     await pressButton('Add another food');
@@ -153,7 +176,7 @@ describe('a saved meal', () => {
     expect(app.listRecords('meal')).toMatchObject([{ eatenAt: '2027-01-04T08:00:00.000Z' }]);
   });
 
-  it('loses a removed food and keeps the other unchanged', async () => {
+  it('deletes a removed food and keeps the other unchanged', async () => {
     const app = await openSavedMeal(createTwoFoodRecords());
 
     await pressButton(/^Greek yogurt/);
@@ -188,7 +211,7 @@ describe('a saved meal', () => {
     expect([...app.listRecords('meal'), ...app.listRecords('foodItem')]).toEqual([]);
   });
 
-  it('says so when it no longer exists', async () => {
+  it('shows a message when it no longer exists', async () => {
     await renderApp({ route: '/meal?id=deleted' });
 
     expect(screen.getByText('This meal was deleted')).toBeVisible();

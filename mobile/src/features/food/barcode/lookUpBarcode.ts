@@ -1,4 +1,9 @@
-import { createEmptyFoodDraft, productSchema, toProductFoodDraft } from '@evenstep/core';
+import {
+  createEmptyFoodDraft,
+  productSchema,
+  toProductFoodDraft,
+  type FoodProduct,
+} from '@evenstep/core';
 import { findFoodItemByBarcode } from '../../../db/foodItems.ts';
 import { ApiError } from '../../../services/network/ApiError.ts';
 import type { AccountSession } from '../../session/accountSession.ts';
@@ -8,37 +13,34 @@ const OWN_ENTRY_NOTICE = 'Filled in from the last time you logged this barcode.'
 const NOT_FOUND_NOTICE =
   'We don’t have this product yet. Enter it from the label, and your next scan will find it.';
 
-type LookupSession = Pick<AccountSession, 'api' | 'database'>;
-
-async function findFood(
-  { api, database }: LookupSession,
-  barcode: string,
-): Promise<MealEditorInput | null> {
-  const ownEntry = findFoodItemByBarcode(database, barcode);
-  try {
-    const product = await api.sendRequest({
-      method: 'GET',
-      path: `/food/barcode/${barcode}`,
-      responseSchema: productSchema,
-    });
-    return { method: 'barcode', foods: [toProductFoodDraft(product)] };
-  } catch (error) {
-    if (!(error instanceof ApiError)) throw error;
-    if (ownEntry) return { method: 'barcode', foods: [ownEntry], notice: OWN_ENTRY_NOTICE };
-    if (error.status === 404) return null;
-    throw error;
+async function findProduct(
+  api: AccountSession['api'],
+  barcodes: string[],
+): Promise<FoodProduct | null> {
+  for (const barcode of barcodes) {
+    try {
+      const path = `/food/barcode/${barcode}`;
+      return await api.sendRequest({ method: 'GET', path, responseSchema: productSchema });
+    } catch (error) {
+      if (!(error instanceof ApiError && error.status === 404)) throw error;
+    }
   }
+  return null;
 }
 
-/** Returns the first of `barcodes` that the server or the user knows, or else an empty entry. */
+/** Returns the server's product for one of `barcodes`, else the user's own entry, else an empty one. */
 export async function lookUpBarcode(
-  session: LookupSession,
+  { api, database }: Pick<AccountSession, 'api' | 'database'>,
   barcodes: string[],
 ): Promise<MealEditorInput> {
-  for (const barcode of barcodes) {
-    const editorInput = await findFood(session, barcode);
-    if (editorInput) return editorInput;
+  const [ownEntry] = barcodes.flatMap((barcode) => findFoodItemByBarcode(database, barcode) ?? []);
+  try {
+    const product = await findProduct(api, barcodes);
+    if (product) return { method: 'barcode', foods: [toProductFoodDraft(product)] };
+  } catch (error) {
+    if (!(ownEntry && error instanceof ApiError)) throw error;
   }
+  if (ownEntry) return { method: 'barcode', foods: [ownEntry], notice: OWN_ENTRY_NOTICE };
   return {
     method: 'manual',
     foods: [{ ...createEmptyFoodDraft(), barcode: barcodes[0] ?? null }],

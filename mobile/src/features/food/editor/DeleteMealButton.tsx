@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { DeleteButton } from '../../forms/index.ts';
 import { useQuery } from '../../session/index.ts';
 import { mealItemsQuery } from '../foodQueries.ts';
-import { useDeleteUnusedPhotos } from '../photos/useUnusedPhotoCleanup.ts';
+import { useDeleteUnusedPhotos } from '../photos/usePhotoCleanup.ts';
 
 interface DeleteMealButtonProps {
   mealId: string;

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { Row, SPACING } from '../../../design/index.ts';
+import { Caption, Column, Row, SPACING } from '../../../design/index.ts';
 import { FormNumberField } from '../../forms/index.ts';
 import { useFoodFields, type FoodFieldsProps } from './useFoodFields.ts';
 
@@ -14,20 +14,24 @@ const NUTRIENT_FIELDS = [
 ] as const;
 
 export function NutrientFields({ form, index }: FoodFieldsProps): ReactNode {
-  const { changeNutrient } = useFoodFields({ form, index });
+  const { food, changeNutrient } = useFoodFields({ form, index });
   const minWidth = MIN_FIELD_WIDTH * Math.min(useWindowDimensions().fontScale, 2);
+  const hasBlankMacro = [food.carbsG, food.fatG].some((text) => text.trim() === '');
   return (
-    <Row wrap align="flex-start" style={{ gap: SPACING.sm + SPACING.xs }}>
-      {NUTRIENT_FIELDS.map(({ nutrient, ...fieldProps }) => (
-        <View key={nutrient} style={{ flexGrow: 1, flexBasis: '40%', minWidth }}>
-          <FormNumberField
-            control={form.control}
-            name={`foods.${index}.${nutrient}`}
-            onChangeText={(text) => changeNutrient(nutrient, text)}
-            {...fieldProps}
-          />
-        </View>
-      ))}
-    </Row>
+    <Column>
+      <Row wrap align="flex-start" style={{ gap: SPACING.sm + SPACING.xs }}>
+        {NUTRIENT_FIELDS.map(({ nutrient, ...fieldProps }) => (
+          <View key={nutrient} style={{ flexGrow: 1, flexBasis: '40%', minWidth }}>
+            <FormNumberField
+              control={form.control}
+              name={`foods.${index}.${nutrient}`}
+              onChangeText={(text) => changeNutrient(nutrient, text)}
+              {...fieldProps}
+            />
+          </View>
+        ))}
+      </Row>
+      {hasBlankMacro && <Caption>Blank carbs or fat count as 0 g.</Caption>}
+    </Column>
   );
 }

@@ -1,13 +1,13 @@
-import { toMealSaveWrites, type MealFormValues } from '@evenstep/core';
+import { getMealPhotoPath, toMealSaveWrites, type MealFormValues } from '@evenstep/core';
 import { randomUUID } from 'expo-crypto';
+import { useRef, useState } from 'react';
 import { listMealItems } from '../../../db/foodItems.ts';
 import { useServices } from '../../../services/ServicesContext.ts';
 import { useRecordId } from '../../forms/index.ts';
 import { useSession, useWriteRecords } from '../../session/index.ts';
-import { useDeleteUnusedPhotos } from '../photos/useUnusedPhotoCleanup.ts';
 import type { MealEditorInput } from './useMealForm.ts';
 
-/** Returns a function that stores the meal, its foods and its photo, and reports success. */
+/** Returns a function that stores the meal, its foods and its photo once, and reports success. */
 export function useSaveMeal({
   method,
   photo,
@@ -16,11 +16,14 @@ export function useSaveMeal({
   const { mealPhotos } = useServices();
   const { accountId, database } = useSession();
   const writeRecords = useWriteRecords();
-  const deleteUnusedPhotos = useDeleteUnusedPhotos();
   const id = useRecordId(editedMeal?.id);
-  const newPhotoPath = `${id}.jpg`;
+  const newPhotoPath = getMealPhotoPath(id);
+  // Read with the form's values, so that a save keeps a food that is pulled afterwards.
+  const [editedItemIds] = useState(() => listMealItems(database, id).map((item) => item.id));
+  const isSavedRef = useRef(false);
 
   return ({ time, foods }) => {
+    if (isSavedRef.current) return true;
     if (photo) mealPhotos.savePhoto(accountId, newPhotoPath, photo);
     const meal = {
       id,
@@ -29,11 +32,10 @@ export function useSaveMeal({
       utcOffsetMinutes: time.utcOffsetMinutes,
       photoPath: photo ? newPhotoPath : (editedMeal?.photoPath ?? null),
     };
-    const storedItemIds = listMealItems(database, id).map((item) => item.id);
-    const isSaved = writeRecords(
-      toMealSaveWrites({ meal, foods, storedItemIds, createId: randomUUID }),
+    isSavedRef.current = writeRecords(
+      toMealSaveWrites({ meal, foods, editedItemIds, createId: randomUUID }),
     );
-    if (!isSaved) deleteUnusedPhotos();
-    return isSaved;
+    if (photo && !isSavedRef.current) mealPhotos.deletePhoto(accountId, newPhotoPath);
+    return isSavedRef.current;
   };
 }
