@@ -63,6 +63,10 @@ export function countWorkoutSets({ exercises }: Pick<WorkoutText, 'exercises'>):
   return { doneCount: sets.filter(isSetDone).length, totalCount: sets.length };
 }
 
+export function countSkippedExercises({ exercises }: WorkoutText): number {
+  return exercises.filter(({ sets }) => !sets.some(isSetDone)).length;
+}
+
 function hasSetInput(set: SetText, format: SetTextFormat): boolean {
   return isSetDone(set) || isSetWeightEdited(set, format);
 }

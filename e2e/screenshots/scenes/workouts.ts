@@ -15,6 +15,7 @@ async function enterSets(page: Page): Promise<void> {
 async function finishWorkout(page: Page): Promise<void> {
   await enterSets(page);
   await pressButton(page, 'Finish');
+  await pressButton(page, 'Finish anyway');
 }
 
 async function generatePlan(page: Page): Promise<void> {

@@ -5,7 +5,7 @@ import {
   type PlanDraft,
 } from '@evenstep/core';
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import {
   AppText,
   Banner,
@@ -21,7 +21,8 @@ import { planProgressQuery } from './workoutQueries.ts';
 
 export function PlanPreview({ draft }: { draft: PlanDraft }): ReactNode {
   const { unitSystem } = useProfile();
-  const currentPlan = useQuery(planProgressQuery)?.plan;
+  // Read once, so that the banner does not name the accepted draft while the screen closes.
+  const [currentPlan] = useState(useQuery(planProgressQuery)?.plan);
   return (
     <>
       <Column gap="none">

@@ -57,7 +57,7 @@ export function PlanWeeks({ progress }: { progress: PlanProgress }): ReactNode {
           isDisabled={week === 1}
           onPress={() => setWeek(week - 1)}
         />
-        <AppText variant="bodyStrong" aria-live="polite">
+        <AppText variant="bodyStrong" align="center" aria-live="polite" style={{ flex: 1 }}>
           Week {week} of {plan.weeks}
         </AppText>
         <IconButton

@@ -6,7 +6,7 @@ import {
   type WorkoutText,
 } from '@evenstep/core';
 import Check from 'lucide-react-native/icons/check';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { AppText, MIN_TOUCH_SIZE, RADIUS, Row, Touchable, useColors } from '../../design/index.ts';
@@ -54,6 +54,7 @@ export function SetRow({ target, exerciseIndex, setIndex, weightUnit }: SetRowPr
   const weight = useController({ control, name: `${setsName}.${setIndex}.weightText` });
   const reps = useController({ control, name: `${setsName}.${setIndex}.repsText` });
   const isDone = isSetDone({ repsText: reps.field.value });
+  const [clearedRepsText, setClearedRepsText] = useState<string | null>(null);
   const label = `${target.plannedExercise.name}, set ${setIndex + 1}`;
 
   /** Also changes the later sets that have the same weight and are not done. */
@@ -64,6 +65,13 @@ export function SetRow({ target, exerciseIndex, setIndex, weightUnit }: SetRowPr
       if (index > setIndex && !isSetDone(set) && set.weightText === previousText)
         setValue(`${setsName}.${index}.weightText`, text);
     }
+  }
+
+  function toggleDone(): void {
+    if (isDone) setClearedRepsText(reps.field.value);
+    reps.field.onChange(
+      isDone ? '' : (clearedRepsText ?? String(getDefaultReps(target, setIndex))),
+    );
   }
 
   return (
@@ -92,7 +100,7 @@ export function SetRow({ target, exerciseIndex, setIndex, weightUnit }: SetRowPr
         role="checkbox"
         label={`${label}, done`}
         aria-checked={isDone}
-        onPress={() => reps.field.onChange(isDone ? '' : String(getDefaultReps(target, setIndex)))}
+        onPress={toggleDone}
         style={[styles.check, { backgroundColor: isDone ? colors.primary : colors.background }]}
       >
         <Check size={20} color={isDone ? colors.onPrimary : colors.mutedText} />

@@ -1,23 +1,24 @@
-import { createWorkoutWrites } from '@evenstep/core';
+import { countSkippedExercises, createWorkoutWrites } from '@evenstep/core';
 import { Redirect, router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { Banner, Button } from '../../design/index.ts';
-import { useDialogs } from '../../services/dialogs/useDialogs.ts';
 import { DeleteButton, FormDateField, useAsyncAction } from '../forms/index.ts';
 import { StackScreen, useDiscardGuard } from '../navigation/index.ts';
 import { useWriteRecords } from '../session/index.ts';
 import { useToday } from '../time/index.ts';
 import { ExerciseCard } from './ExerciseCard.tsx';
 import { SetCounter } from './SetCounter.tsx';
+import { useWorkoutDialogs } from './useWorkoutDialogs.ts';
 import { useSaveWorkoutDraft } from './useWorkoutDrafts.ts';
 import { useWorkoutForm } from './useWorkoutForm.ts';
+import { WorkoutDateBanner } from './WorkoutDateBanner.tsx';
 import { getWorkoutHref, useWorkoutKey } from './workoutRoutes.ts';
 
 export function WorkoutSessionScreen(): ReactNode {
   const key = useWorkoutKey();
   const today = useToday();
-  const dialogs = useDialogs();
+  const dialogs = useWorkoutDialogs();
   const writeRecords = useWriteRecords();
   const saveDraft = useSaveWorkoutDraft(key);
   const { form, title, format, targets, editedLogs, occupiedDates } = useWorkoutForm(key);
@@ -25,24 +26,18 @@ export function WorkoutSessionScreen(): ReactNode {
   const leaveScreen = useDiscardGuard(!isNew && form.formState.isDirty);
 
   const submission = useAsyncAction(
-    form.handleSubmit(({ sets, sessionDate }) => {
-      if (sets.length === 0) {
-        dialogs.showMessage('No sets yet', 'Enter the reps of at least one set.');
-      } else if (writeRecords(createWorkoutWrites(sets, editedLogs))) {
-        if (isNew) saveDraft(null);
-        leaveScreen(() => router.replace(getWorkoutHref('summary', { ...key, sessionDate })));
-      }
+    form.handleSubmit(async ({ sets, sessionDate }) => {
+      if (sets.length === 0) return dialogs.showNoSetsMessage();
+      // Finish is directly above the number pad, where it is easily taken for the pad's Done key.
+      if (isNew && !(await dialogs.confirmFinish(countSkippedExercises(form.getValues())))) return;
+      if (!writeRecords(createWorkoutWrites(sets, editedLogs))) return;
+      if (isNew) saveDraft(null);
+      leaveScreen(() => router.replace(getWorkoutHref('summary', { ...key, sessionDate })));
     }),
   );
 
   async function discardWorkout(): Promise<void> {
-    const isConfirmed = await dialogs.confirmAction({
-      title: 'Discard this workout?',
-      message: 'The sets that you entered will be removed.',
-      confirmLabel: 'Discard',
-      isDestructive: true,
-    });
-    if (isConfirmed && saveDraft(null)) leaveScreen();
+    if ((await dialogs.confirmDiscard()) && saveDraft(null)) leaveScreen();
   }
 
   if (targets.length === 0) return <Redirect href="/workouts" />;
@@ -58,12 +53,7 @@ export function WorkoutSessionScreen(): ReactNode {
           </>
         }
       >
-        {isNew && occupiedDates.includes(today) && (
-          <Banner
-            tone="info"
-            message="You’ve logged this workout today. To add an earlier one, change the date below."
-          />
-        )}
+        {isNew && <WorkoutDateBanner occupiedDates={occupiedDates} />}
         {targets.map((target, exerciseIndex) => (
           <ExerciseCard
             key={target.plannedExercise.id}

@@ -1,5 +1,11 @@
 import { screen } from '@testing-library/react-native';
-import { createProfile, enterText, pressButton, selectOption } from '../../../../test/index.ts';
+import {
+  createPlannedExercise,
+  createProfile,
+  enterText,
+  pressButton,
+  selectOption,
+} from '../../../../test/index.ts';
 import { createSquatLogs, enterSquatReps, renderPlan } from './fixtures.ts';
 
 const IMPERIAL_PROFILE = [createProfile({ unitSystem: 'imperial' })];
@@ -63,6 +69,50 @@ describe('a new workout', () => {
     expect(app.listRecords('setLog')).toMatchObject([
       { sessionDate: '2027-01-04', reps: 9, weightKg: 37.5 },
     ]);
+  });
+
+  it('names the date of an earlier draft, and moves it to today on request', async () => {
+    const app = await renderPlan();
+    await pressButton('Start workout');
+    await enterSquatReps('9');
+    await pressButton('Back');
+    await app.resumeApp('2027-01-18T09:00:00Z');
+    await pressButton('Continue workout');
+    expect(screen.getByText('This workout will be saved under Jan 4.')).toBeVisible();
+
+    await pressButton('Move to today');
+    await pressButton('Finish');
+
+    expect(app.listRecords('setLog')).toMatchObject([{ sessionDate: '2027-01-18', reps: 9 }]);
+  });
+
+  it('restores typed reps when a set is unchecked and checked again', async () => {
+    await renderPlan();
+    await pressButton('Start workout');
+    await enterSquatReps('10');
+
+    await selectOption('Barbell squat, set 1, done');
+    await selectOption('Barbell squat, set 1, done');
+
+    expect(getSquatField('set 1, reps')).toHaveDisplayValue('10');
+  });
+
+  it.each([
+    ['Keep going', 0],
+    ['Finish anyway', 1],
+  ])('with a skipped exercise, answering "%s" saves %i sets', async (answer, expectedCount) => {
+    const plannedExercise = [
+      createPlannedExercise({ id: 'exercise-1' }),
+      createPlannedExercise({ id: 'exercise-2', exerciseIndex: 1, name: 'Leg press' }),
+    ];
+    const app = await renderPlan({ records: { plannedExercise } });
+    await pressButton('Start workout');
+    await enterSquatReps('9');
+    await pressButton('Finish');
+
+    await app.dialogs.answerDialog(answer);
+
+    expect(app.listRecords('setLog')).toHaveLength(expectedCount);
   });
 
   it('can be finished after its plan has stopped', async () => {
