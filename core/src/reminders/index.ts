@@ -1,2 +1,4 @@
-export * from './planReminders.ts';
+export * from './obsoleteReminders.ts';
+export { MAX_REMINDER_COUNT, planReminders, type PlannedReminder } from './planReminders.ts';
+export { getReminderDate, parseReminderId, type ReminderOccurrence } from './reminderId.ts';
 export * from './reminderTime.ts';

@@ -1,20 +1,13 @@
-import {
-  addDays,
-  getDeviceDate,
-  toDeviceDateTime,
-  type Instant,
-  type LocalDate,
-} from '../dates/index.ts';
+import { addDays, getDeviceDate, toDeviceDateTime, type LocalDate } from '../dates/index.ts';
 import { findPrescription, type Treatment } from '../doseLogging/index.ts';
 import {
   findScheduleInForce,
-  getNextDoseDate,
   listScheduledDates,
   matchDoseLogs,
-  type DoseHistory,
   type TimedDoseLog,
 } from '../doses/index.ts';
 import type { DoseSchedule } from '../records/index.ts';
+import { formatReminderId, type ReminderKind, type ReminderOccurrence } from './reminderId.ts';
 
 /** iOS keeps 64 pending notifications and discards the rest without an error. */
 export const MAX_REMINDER_COUNT = 60;
@@ -22,31 +15,25 @@ export const MAX_REMINDER_COUNT = 60;
 // The system discards or rejects a trigger whose time passes while it is being scheduled.
 const MIN_LEAD_TIME_MS = 5000;
 
-const REMINDER_TEXTS = {
+const REMINDER_TEXTS: Record<ReminderKind, { title: string; body: string }> = {
   dose: { title: 'Your dose is due today', body: 'Log it once you’ve taken it.' },
   followUp: { title: 'Yesterday’s dose isn’t logged', body: 'Open Evenstep to check your log.' },
-} as const;
+};
 
 const LAST_REMINDER_BODY = 'Open Evenstep to keep your reminders coming.';
 
-type ReminderKind = keyof typeof REMINDER_TEXTS;
-
-export interface PlannedReminder {
+export interface PlannedReminder extends ReminderOccurrence {
   /** Encodes every other field, so that two reminders with one id are equal. */
   id: string;
-  kind: ReminderKind;
-  doseDate: LocalDate;
-  fireAt: Instant;
   title: string;
   body: string;
 }
 
-interface ReminderInput extends Treatment {
+export interface ReminderInput extends Treatment {
+  accountId: string;
   doseLogs: readonly TimedDoseLog[];
   now: Date;
 }
-
-type ReminderOccurrence = Pick<PlannedReminder, 'kind' | 'doseDate' | 'fireAt'>;
 
 /** Starts yesterday, whose follow-up is due today, and covers more than `MAX_REMINDER_COUNT` doses. */
 function listDoseDates(schedules: DoseSchedule[], today: LocalDate): LocalDate[] {
@@ -83,13 +70,8 @@ function* generateOccurrences(input: ReminderInput): Generator<ReminderOccurrenc
   }
 }
 
-function toPlannedReminder(occurrence: ReminderOccurrence): PlannedReminder {
-  const { kind, doseDate, fireAt } = occurrence;
-  return {
-    id: `${doseDate}_${kind}_${Date.parse(fireAt)}`,
-    ...occurrence,
-    ...REMINDER_TEXTS[kind],
-  };
+export function isSchedulable({ fireAt }: ReminderOccurrence, now: Date): boolean {
+  return Date.parse(fireAt) >= now.getTime() + MIN_LEAD_TIME_MS;
 }
 
 function toLastReminder(reminder: PlannedReminder): PlannedReminder {
@@ -98,20 +80,14 @@ function toLastReminder(reminder: PlannedReminder): PlannedReminder {
 
 /** Returns the one-shot notifications to keep pending, soonest first, in the device's time zone. */
 export function planReminders(input: ReminderInput): PlannedReminder[] {
-  const earliestMs = input.now.getTime() + MIN_LEAD_TIME_MS;
   const reminders: PlannedReminder[] = [];
   for (const occurrence of generateOccurrences(input)) {
-    if (Date.parse(occurrence.fireAt) < earliestMs) continue;
-    const reminder = toPlannedReminder(occurrence);
+    if (!isSchedulable(occurrence, input.now)) continue;
+    const id = formatReminderId(occurrence, input.accountId);
+    const reminder = { id, ...occurrence, ...REMINDER_TEXTS[occurrence.kind] };
     if (reminders.length === MAX_REMINDER_COUNT - 1)
       return [...reminders, toLastReminder(reminder)];
     reminders.push(reminder);
   }
   return reminders;
-}
-
-/** Returns those of `deliveredIds` whose dose is logged, paused or superseded. */
-export function listObsoleteReminderIds(deliveredIds: string[], history: DoseHistory): string[] {
-  const nextDoseDate = getNextDoseDate(history);
-  return deliveredIds.filter((id) => nextDoseDate === null || !id.startsWith(nextDoseDate));
 }

@@ -10,16 +10,21 @@ import {
 import { createReminderTimeWrites, listObsoleteReminderIds, planReminders } from '../index.ts';
 
 /** Defaults to Mondays at 09:00, planned on Monday 2027-01-04 at 08:00. */
-function createPlan({ now = '2027-01-04T08:00:00Z', timeZone = 'UTC', ...overrides } = {}) {
+function createInput({ now = '2027-01-04T08:00:00Z', timeZone = 'UTC', ...overrides } = {}) {
   vi.stubEnv('TZ', timeZone);
-  return planReminders({
+  return {
+    accountId: 'account-1',
     medications: [createMedication()],
     schedules: [createWeeklySchedule()],
     levels: [createDoseLevel()],
     doseLogs: [],
     now: new Date(now),
     ...overrides,
-  });
+  };
+}
+
+function createPlan(overrides = {}) {
+  return planReminders(createInput(overrides));
 }
 
 function listFirstReminders(count, overrides = {}) {
@@ -146,15 +151,44 @@ describe('planReminders', () => {
 });
 
 describe('listObsoleteReminderIds', () => {
-  const history = { schedules: [createWeeklySchedule()], doseLogs: [], today: '2027-01-05' };
+  const MONDAY_ID = 'account-1_2027-01-04_dose_1799053200000';
 
-  test('excludes a reminder whose dose is still due', () => {
-    expect(listObsoleteReminderIds([createPlan()[0].id], history)).toEqual([]);
+  function listObsoleteIds(overrides) {
+    const input = createInput({ now: '2027-01-04T09:30:00Z', ...overrides });
+    return listObsoleteReminderIds({
+      pendingIds: [],
+      deliveredIds: [],
+      plan: planReminders(input),
+      ...input,
+    });
+  }
+
+  describe.each(['pendingIds', 'deliveredIds'])('with a past reminder in %s', (listName) => {
+    test('excludes it while its dose is due', () => {
+      expect(listObsoleteIds({ [listName]: [MONDAY_ID] })).toEqual([]);
+    });
+
+    test.each([
+      ['its dose is logged', { doseLogs: [createDoseLog()] }],
+      ['the next dose is due', { now: '2027-01-11T08:00:00Z' }],
+      ['it belongs to another account', { accountId: 'account-2' }],
+    ])('includes it when %s', (_name, overrides) => {
+      expect(listObsoleteIds({ [listName]: [MONDAY_ID], ...overrides })).toEqual([MONDAY_ID]);
+    });
   });
 
-  test('includes a reminder whose dose is logged', () => {
-    const ids = [createPlan()[0].id];
-    expect(listObsoleteReminderIds(ids, { ...history, doseLogs: [createDoseLog()] })).toEqual(ids);
+  test('excludes a pending reminder that is 4 seconds ahead', () => {
+    expect(listObsoleteIds({ pendingIds: [MONDAY_ID], now: '2027-01-04T08:59:56Z' })).toEqual([]);
+  });
+
+  test('includes a pending reminder whose time has changed', () => {
+    expect(
+      listObsoleteIds({
+        pendingIds: [MONDAY_ID],
+        now: '2027-01-04T08:00:00Z',
+        medications: [createMedication({ reminderTime: '18:30' })],
+      }),
+    ).toEqual([MONDAY_ID]);
   });
 });
 

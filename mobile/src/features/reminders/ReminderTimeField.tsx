@@ -11,13 +11,14 @@ import type { ReactNode } from 'react';
 import { doseLoggingQuery } from '../../db/treatment.ts';
 import { useServices } from '../../services/ServicesContext.ts';
 import { PickerField } from '../forms/PickerField.tsx';
-import { useQuery, useWriteRecords } from '../session/index.ts';
+import { useQuery, useSession, useWriteRecords } from '../session/index.ts';
 import { useTimeFormat, useToday } from '../time/index.ts';
 import { reminderPermissionSetting } from './reminderSettings.ts';
 
 /** Saves each change at once. */
 export function ReminderTimeField(): ReactNode {
   const { getNow } = useServices();
+  const { accountId } = useSession();
   const today = useToday();
   const { formatClockTime } = useTimeFormat();
   const writeRecords = useWriteRecords();
@@ -25,7 +26,7 @@ export function ReminderTimeField(): ReactNode {
   const isPermitted = useQuery(reminderPermissionSetting)?.status === 'granted';
 
   const { reminderTime } = getPrescription(context, today).medication;
-  const [nextReminder] = planReminders({ ...context, now: getNow() });
+  const [nextReminder] = planReminders({ ...context, accountId, now: getNow() });
   const nextReminderText = nextReminder
     ? `Next reminder: ${formatDate(getDeviceDate(new Date(nextReminder.fireAt)), 'longWeekday')}`
     : 'No reminders while no dose is scheduled.';

@@ -1,9 +1,4 @@
-import {
-  getDeviceDate,
-  listObsoleteReminderIds,
-  planReminders,
-  type PlannedReminder,
-} from '@evenstep/core';
+import { listObsoleteReminderIds, planReminders, type PlannedReminder } from '@evenstep/core';
 import { shallow } from 'zustand/shallow';
 import { doseLoggingQuery } from '../../db/treatment.ts';
 import type { ReminderPermission } from '../../services/reminders/Reminders.ts';
@@ -17,7 +12,7 @@ import { remindersEnabledSetting } from './reminderSettings.ts';
  */
 export function createReminderReconciler(
   { reminders, crashReporter, getNow }: Services,
-  { database, signal }: AccountSession,
+  { accountId, database, signal }: AccountSession,
 ): () => void {
   let lastRun = Promise.resolve();
   let isRunQueued = false;
@@ -41,15 +36,14 @@ export function createReminderReconciler(
     ]);
     if (signal.aborted) return;
 
-    const now = getNow();
-    const context = doseLoggingQuery.loadResult(database);
-    const isEnabled = remindersEnabledSetting.loadResult(database);
-    const plan = isEnabled ? planReminders({ ...context, now }) : [];
+    if (!remindersEnabledSetting.loadResult(database)) {
+      return reminders.cancelReminders([...pendingIds, ...deliveredIds]);
+    }
+
+    const input = { ...doseLoggingQuery.loadResult(database), accountId, now: getNow() };
+    const plan = planReminders(input);
     await reminders
-      .cancelReminders([
-        ...pendingIds.filter((id) => !plan.some((reminder) => reminder.id === id)),
-        ...listObsoleteReminderIds(deliveredIds, { ...context, today: getDeviceDate(now) }),
-      ])
+      .cancelReminders(listObsoleteReminderIds({ ...input, plan, pendingIds, deliveredIds }))
       .catch(crashReporter.recordError);
 
     // Android still lists the alarms that a force stop cleared, and an alarm stays inexact until it

@@ -77,6 +77,14 @@ it('cancels the follow-up and dismisses the delivered reminder when the dose is 
   expect(app.reminders.deliveredIds.size).toBe(0);
 });
 
+it('keeps an inexact alarm that is still pending when the app opens after its time', async () => {
+  const app = await renderBeforeReminder();
+
+  await app.resumeApp('2027-01-04T09:05:00Z');
+
+  expect(app.reminders.listPendingTimes()[0]).toBe('2027-01-04T09:00:00.000Z');
+});
+
 it('cancels the follow-up for another phone’s log, and restores it when that log is deleted', async () => {
   const app = await renderBeforeReminder({ server, now: '2027-01-04T10:00:00Z' });
   const log = createDoseLog();
