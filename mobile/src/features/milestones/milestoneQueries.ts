@@ -85,6 +85,8 @@ const MILESTONE_CHECKS: MilestoneCheck[] = [
   },
 ];
 
+export const MILESTONE_RECORD_TYPES = MILESTONE_CHECKS.flatMap(({ recordTypes }) => recordTypes);
+
 /** The kinds that this phone has awarded and the user has not dismissed, in display order. */
 export const celebrationQueueSetting = defineSetting<MilestoneKind[]>('celebrationQueue', []);
 

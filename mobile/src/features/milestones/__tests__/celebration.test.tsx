@@ -131,10 +131,10 @@ describe('the overlay', () => {
   it('closes with the back button or the escape gesture', async () => {
     await celebrateFirstDose();
 
-    await fireEvent(
-      screen.getByText('Milestone reached'),
-      Platform.OS === 'ios' ? 'accessibilityEscape' : 'requestClose',
+    const [overlay] = screen.container.queryAll(({ props }) =>
+      Boolean(props.onAccessibilityEscape ?? props.onRequestClose),
     );
+    await fireEvent(overlay, Platform.OS === 'ios' ? 'accessibilityEscape' : 'requestClose');
 
     expect(screen.queryByText('Milestone reached')).toBeNull();
   });

@@ -53,14 +53,29 @@ it('leaves a milestone shown when an offline award wins the conflict', async () 
   );
 });
 
-it('awards for a pulled record that no phone has celebrated', async () => {
-  const app = await renderApp({ server, prepareServices: goOffline });
-  await app.otherPhone.pushRecords({ doseLog: [createDoseLog()] });
+describe('a dose that is pulled before its author has pushed the award', () => {
+  async function pullFirstDose() {
+    const app = await renderApp({ server, prepareServices: goOffline });
+    await app.otherPhone.pushRecords({ doseLog: [createDoseLog()] });
+    await act(async () => app.network.goOnline());
+    await waitFor(() => expect(app.listRecords('doseLog')).toHaveLength(1));
+    return app;
+  }
 
-  await act(async () => app.network.goOnline());
-  await dismissCelebration('First dose');
+  it('awards nothing', async () => {
+    const app = await pullFirstDose();
 
-  expect(app.listRecords('milestone')).toMatchObject([{ kind: 'first_dose' }]);
+    expect(app.listRecords('milestone')).toEqual([]);
+  });
+
+  it('is celebrated at a later launch when the award never arrives', async () => {
+    const app = await pullFirstDose();
+
+    await app.restartApp();
+    await dismissCelebration('First dose');
+
+    expect(app.listRecords('milestone')).toMatchObject([{ kind: 'first_dose' }]);
+  });
 });
 
 it('awards nothing from an interrupted pull, even after an offline restart', async () => {
