@@ -2,10 +2,17 @@ import { expect } from '@playwright/test';
 import { test } from '../support/fixtures.ts';
 import { enterText, openApp, pressButton, signInByEmail } from '../support/pageActions.ts';
 
-test('a weight saved at night in Los Angeles has the same date in Auckland', async ({
+const defaultTimeZone = Intl.DateTimeFormat().resolvedOptions().timeZone;
+
+// The server runs in this process, and Node applies an assignment to TZ at once.
+test.beforeEach(() => void (process.env.TZ = 'Pacific/Auckland'));
+test.afterEach(() => void (process.env.TZ = defaultTimeZone));
+
+test('a weight saved at night in Los Angeles keeps its date on a server and a phone in Auckland', async ({
   browser,
   stack,
 }) => {
+  expect(new Date('2026-06-01').getTimezoneOffset()).toBe(-720);
   const losAngelesPage = await openApp(browser, stack, { timezoneId: 'America/Los_Angeles' });
   await signInByEmail(losAngelesPage, stack, 'new@example.com');
   await losAngelesPage.clock.setSystemTime('2026-06-01T23:30:00-07:00');

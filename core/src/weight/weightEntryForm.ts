@@ -50,3 +50,12 @@ export function isStartWeightEntry(
 ): boolean {
   return entry.date === profile.startWeightDate && entry.weightKg === profile.startWeightKg;
 }
+
+/** Makes `entry` the profile's start weight; null clears it. */
+export function toStartWeightWrite(profile: Profile, entry: WeightEntryInput | null): RecordWrite {
+  return toSaveWrite('profile', {
+    ...profile,
+    startWeightKg: entry?.weightKg ?? null,
+    startWeightDate: entry?.date ?? null,
+  });
+}

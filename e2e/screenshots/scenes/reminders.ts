@@ -42,7 +42,7 @@ export const SCENES: Scene[] = [
     email: 'first-visit@example.com',
     preparePage: openPermissionsStep,
   },
-  { name: 'health-card', email, preparePage: connectHealthStore },
+  { name: 'health-card', email, height: 1400, preparePage: connectHealthStore },
   { name: 'health-connected', email, route: '/health', preparePage: connectHealthStore },
   {
     name: 'health-free',

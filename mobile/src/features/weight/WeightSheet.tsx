@@ -1,19 +1,15 @@
-import {
-  createWeightEntryTextSchema,
-  formatWeightText,
-  toDeleteWrite,
-  WEIGHT_UNITS,
-} from '@evenstep/core';
+import { createWeightEntryTextSchema, formatWeightText, WEIGHT_UNITS } from '@evenstep/core';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useLocalSearchParams } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { Banner, Button } from '../../design/index.ts';
 import { useServices } from '../../services/ServicesContext.ts';
-import { DeleteButton, FormDateField, FormNumberField, useAsyncAction } from '../forms/index.ts';
+import { FormDateField, FormNumberField, useAsyncAction } from '../forms/index.ts';
 import { SheetScreen, useDiscardGuard } from '../navigation/index.ts';
 import { useEditedRecord, useProfile } from '../session/index.ts';
 import { useToday } from '../time/index.ts';
+import { DeleteWeightButton } from './DeleteWeightButton.tsx';
 import { useWeightHints } from './useWeightHints.ts';
 import { useWeightSubmission } from './useWeightSubmission.ts';
 
@@ -74,13 +70,7 @@ export function WeightSheet(): ReactNode {
       />
       <Banner tone="danger" message={submission.errorMessage} />
       <Button label="Save weight" onPress={submission.run} />
-      {editedEntry && (
-        <DeleteButton
-          recordName="weight"
-          writes={[toDeleteWrite('weightEntry', editedEntry.id)]}
-          onDeleted={closeSheet}
-        />
-      )}
+      {editedEntry && <DeleteWeightButton entry={editedEntry} onDeleted={closeSheet} />}
     </SheetScreen>
   );
 }

@@ -16,9 +16,10 @@ export function WeightStatistics({ progress }: { progress: WeightProgress }): Re
   const profile = useProfile();
   const { unitSystem, goalWeightKg, heightCm } = profile;
   const { baseline, bmi } = progress;
-  const missingFields = [heightCm === null && 'height', goalWeightKg === null && 'goal'].filter(
-    Boolean,
-  );
+  // Health-store weights never become the baseline, and without one there is no loss to date.
+  const missingFields = baseline
+    ? [heightCm === null && 'height', goalWeightKg === null && 'goal'].filter(Boolean)
+    : ['start weight'];
 
   return (
     <>

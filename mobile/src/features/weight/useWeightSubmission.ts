@@ -3,7 +3,7 @@ import {
   formatWeight,
   getWeightEntryWrites,
   isStartWeightEntry,
-  toSaveWrite,
+  toStartWeightWrite,
   type RecordWrite,
   type WeightEntry,
   type WeightEntryInput,
@@ -13,6 +13,7 @@ import { listRecords } from '../../db/records.ts';
 import { useDialogs } from '../../services/dialogs/useDialogs.ts';
 import { useProfile, useSession, useWriteRecords } from '../session/index.ts';
 import { useWeightConfirmation } from './useWeightConfirmation.ts';
+import { manualWeightQuery } from './weightQueries.ts';
 
 /** Returns a function that asks the questions that an entry raises, and then saves it. */
 export function useWeightSubmission(
@@ -23,7 +24,6 @@ export function useWeightSubmission(
   const dialogs = useDialogs();
   const confirmWeight = useWeightConfirmation();
   const writeRecords = useWriteRecords();
-  const formatKg = (weightKg: number): string => formatWeight(weightKg, profile.unitSystem);
 
   async function confirmUnusualWeight(input: WeightEntryInput): Promise<boolean> {
     const weightEntries = listRecords(database, 'weightEntry').filter(
@@ -33,12 +33,16 @@ export function useWeightSubmission(
     return confirmWeight({ ...input, weightEntries, baseline, unitSystem: profile.unitSystem });
   }
 
-  /** Resolves to null when the user cancels. */
+  /** Asks when `input` edits or replaces the start weight's entry. Resolves to null on Cancel. */
   async function requestStartWeightWrites(input: WeightEntryInput): Promise<RecordWrite[] | null> {
-    if (!editedEntry || !isStartWeightEntry(editedEntry, profile)) return [];
+    const startEntry = [editedEntry, manualWeightQuery.loadResult(database, input.date)].find(
+      (entry) => entry && isStartWeightEntry(entry, profile),
+    );
+    if (!startEntry || isStartWeightEntry(input, profile)) return [];
+
     const answer = await dialogs.requestChoice({
       title: 'Change your start weight too?',
-      message: `Your progress is measured from this entry, ${formatKg(editedEntry.weightKg)}.`,
+      message: `Your progress is measured from the ${formatWeight(startEntry.weightKg, profile.unitSystem)} that this replaces.`,
       choices: [
         { label: 'Cancel', value: null, style: 'cancel' },
         { label: 'Keep start weight', value: 'keep' },
@@ -46,10 +50,7 @@ export function useWeightSubmission(
       ],
     });
     if (answer === null) return null;
-    if (answer === 'keep') return [];
-
-    const startWeight = { startWeightKg: input.weightKg, startWeightDate: input.date };
-    return [toSaveWrite('profile', { ...getProfile(database), ...startWeight })];
+    return answer === 'keep' ? [] : [toStartWeightWrite(getProfile(database), input)];
   }
 
   return async (input) => {

@@ -1,15 +1,15 @@
-import { toDeleteWrite, toSaveWrite } from '@evenstep/core';
+import { toDeleteWrite } from '@evenstep/core';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import {
   createHealthDaily,
   createWeightEntry,
+  enterText,
   openTab,
   pressButton,
   PRO_ENTITLEMENT,
   renderApp,
   setUpTestServer,
 } from '../../../../test/index.ts';
-import { writeRecords } from '../../../db/writeRecords.ts';
 
 const server = setUpTestServer();
 
@@ -120,20 +120,27 @@ it('keeps a manual weight', async () => {
 it('does not restore a deleted weight, and accepts a manual one for its date', async () => {
   const app = await renderConnected({ weightKg: createSamples(94) });
   await waitFor(() => expect(app.listRecords('weightEntry')).toHaveLength(1));
-  writeRecords(
-    app.database,
-    [toDeleteWrite('weightEntry', '2027-01-04:health')],
-    app.services.getNow(),
-  );
+  await openTab('Progress');
+  await pressButton('Weight history');
+  await pressButton(/^94.0 kg.*Health app/);
+  await pressButton('Delete weight');
+  await app.dialogs.answerDialog('Delete');
 
-  await app.restartApp();
-  writeRecords(
-    app.database,
-    [toSaveWrite('weightEntry', createWeightEntry())],
-    app.services.getNow(),
-  );
+  await app.restartApp('/log/weight');
+  await enterText('Weight (kg)', '95');
+  await pressButton('Save weight');
 
-  expect(app.listRecords('weightEntry')).toMatchObject([{ source: 'manual' }]);
+  expect(app.listRecords('weightEntry')).toMatchObject([
+    { date: '2027-01-04', weightKg: 95, source: 'manual' },
+  ]);
+});
+
+it('asks for a start weight when every weight is imported', async () => {
+  await renderConnected({ weightKg: createSamples(94) });
+
+  await openTab('Progress');
+
+  expect(await screen.findByRole('button', { name: 'Add your start weight' })).toBeVisible();
 });
 
 it('does not restore a weight whose deletion on another phone is not yet pulled', async () => {

@@ -177,6 +177,35 @@ describe('editing a weight', () => {
   });
 });
 
+describe('a mistyped start weight from onboarding', () => {
+  const records = {
+    profile: { startWeightKg: 98, startWeightDate: '2027-01-04' },
+    weightEntry: [createWeightEntry({ weightKg: 98 })],
+  };
+
+  it('is corrected by a new weight for the same date', async () => {
+    const app = await renderWeights(records);
+    await pressButton('Add weight');
+
+    await saveWeight('89');
+    await app.dialogs.answerDialog('Change it');
+
+    expect(app.listRecords('profile')).toMatchObject([{ startWeightKg: 89 }]);
+  });
+
+  it('is cleared when its entry is deleted', async () => {
+    const app = await renderWeights(records);
+    await pressButton(/^98.0 kg/);
+
+    await pressButton('Delete weight');
+    await app.dialogs.answerDialog('Delete');
+
+    expect(app.listRecords('profile')).toMatchObject([
+      { startWeightKg: null, startWeightDate: null },
+    ]);
+  });
+});
+
 describe('the Today card', () => {
   it('prompts for the first entry and then shows it as the start weight', async () => {
     await renderWeights({ route: '/' });
