@@ -1,3 +1,4 @@
+import { PAGE_MARGIN_PT } from '@evenstep/core';
 import { expect, test } from '@playwright/test';
 import { extractImages, extractTextItems } from 'unpdf';
 import { createLongHistory } from '../../server/dev/sampleAccounts/index.ts';
@@ -8,8 +9,8 @@ import { createWorstCase } from './worstCase.ts';
 
 const TODAY = '2027-01-11';
 
-// WebKit prints a CSS pixel at 0.8 pt, and Chromium at 0.75 pt.
-const WEBKIT_SCALE = 0.8 / 0.75;
+// The free height below the footer absorbs differences between fonts and print engines.
+const MIN_RESERVE_PT = 30;
 
 const CASES = {
   ...createSampleCases(TODAY),
@@ -31,16 +32,23 @@ const normalizeText = (text: string) => text.normalize('NFKC').replace(/\s/g, ''
 for (const [name, reportCase] of Object.entries(CASES)) {
   for (const paperName of ['letter', 'a4'] as const) {
     test(`${name} on ${paperName} has one sheet for each numbered page`, async ({ page }) => {
-      for (const scale of [1, WEBKIT_SCALE]) {
-        const pageTexts = await readPageTexts(page, reportCase, paperName, scale);
+      const pdf = await printPdf(page, renderCaseHtml(reportCase, paperName), paperName);
+      const { items: sheets } = await extractTextItems(new Uint8Array(pdf));
 
-        expect(pageTexts.map((text) => text.match(/Page \d+ of \d+/)?.[0])).toEqual(
-          pageTexts.map((_, index) => `Page ${index + 1} of ${pageTexts.length}`),
-        );
+      for (const [index, items] of sheets.entries()) {
+        const footer = items.find((item) => item.str.startsWith('Page '));
+        expect(footer.str).toBe(`Page ${index + 1} of ${sheets.length}`);
+        expect(footer.y).toBeGreaterThan(PAGE_MARGIN_PT + MIN_RESERVE_PT);
       }
     });
   }
 }
+
+test('an engine whose CSS pixel is 15% larger prints the same pages', async ({ page }) => {
+  expect(await readPageTexts(page, CASES.tablets, 1.15)).toEqual(
+    await readPageTexts(page, CASES.tablets),
+  );
+});
 
 test('every page has the name, and a continued table repeats its header', async ({ page }) => {
   const pageTexts = await readPageTexts(page, CASES['two-years']);

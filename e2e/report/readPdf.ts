@@ -1,4 +1,3 @@
-import type { PaperName } from '@evenstep/core';
 import type { Page } from '@playwright/test';
 import { extractText } from 'unpdf';
 import { printPdf, renderCaseHtml, type ReportCase } from './printReport.ts';
@@ -7,10 +6,9 @@ import { printPdf, renderCaseHtml, type ReportCase } from './printReport.ts';
 export async function readPageTexts(
   page: Page,
   reportCase: ReportCase,
-  paperName: PaperName = 'letter',
   scale = 1,
 ): Promise<string[]> {
-  const pdf = await printPdf(page, renderCaseHtml(reportCase, paperName), paperName, scale);
+  const pdf = await printPdf(page, renderCaseHtml(reportCase, 'letter'), 'letter', scale);
   const { text } = await extractText(new Uint8Array(pdf));
   return text.map((pageText) => pageText.replace(/\s+/g, ' '));
 }

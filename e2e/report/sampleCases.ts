@@ -11,10 +11,15 @@ const QUESTIONS_BY_EMAIL: Record<string, string> = {
 
 /** Returns the reports that `npm run report:samples` writes, by file name. */
 export function createSampleCases(today: LocalDate): Record<string, ReportCase> {
-  const accountCases = createSampleAccounts(today).map(({ email, records }) => [
-    email.split('@')[0],
-    { records, today, options: { questions: QUESTIONS_BY_EMAIL[email] ?? null } },
-  ]);
+  const defaultRange = { startDate: addDays(today, -89), endDate: today };
+  const accountCases = createSampleAccounts(today).flatMap(({ email, records }) => {
+    const [name] = email.split('@');
+    const questions = QUESTIONS_BY_EMAIL[email] ?? null;
+    return [
+      [name, { records, today, options: { questions } }],
+      [`${name}-90-days`, { records, today, options: { questions, range: defaultRange } }],
+    ];
+  });
   return {
     ...Object.fromEntries(accountCases),
     'one-dose': {
@@ -26,7 +31,7 @@ export function createSampleCases(today: LocalDate): Record<string, ReportCase> 
         doseLog: [createDoseLog({ takenAt: `${today}T00:00:00.000Z` })],
       },
       today,
-      options: { range: { startDate: addDays(today, -89), endDate: today } },
+      options: { range: defaultRange },
     },
     'two-years': {
       records: createLongHistory({

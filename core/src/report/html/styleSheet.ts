@@ -19,6 +19,11 @@ export function getPreviewWidth(paperName: PaperName): number {
   return Math.ceil(PAPER_SIZES[paperName].widthPt * CSS_PIXELS_PER_POINT) + 2 * PREVIEW_GUTTER;
 }
 
+/** WebKit shrinks a wider document to fit the paper, which gives it the scale of Chromium. */
+function getMinPrintWidth(paperName: PaperName): number {
+  return Math.floor((PAPER_SIZES[paperName].widthPt - 2 * PAGE_MARGIN_PT) * CSS_PIXELS_PER_POINT);
+}
+
 function renderTextClass([className, style]: [string, TextStyle]): Markup {
   return markup`.${className} { font-size: ${style.fontSize}px; line-height: ${style.lineHeight}px; font-weight: ${style.isBold ? 700 : 400}; }`;
 }
@@ -29,7 +34,7 @@ export function renderStyleSheet(paperName: PaperName, hasCssMargins: boolean): 
 ${hasCssMargins && markup`@page { margin: ${PAGE_MARGIN_PT}pt; }`}
 * { box-sizing: border-box; margin: 0; padding: 0; }
 html { -webkit-text-size-adjust: none; text-size-adjust: none; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
-body { font-family: Helvetica, Arial, Roboto, sans-serif; font-variant-ligatures: none; color: ${COLORS.text}; overflow-wrap: break-word; }
+body { min-width: ${getMinPrintWidth(paperName)}px; font-family: Helvetica, Arial, Roboto, sans-serif; font-variant-ligatures: none; color: ${COLORS.text}; overflow-wrap: break-word; }
 ${Object.entries(TEXT_STYLES).map(renderTextClass)}
 p, td, th { white-space: pre-line; }
 h2 { font: inherit; font-weight: 700; letter-spacing: 0.03em; text-transform: uppercase; color: ${COLORS.primary}; }

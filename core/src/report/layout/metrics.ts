@@ -30,7 +30,7 @@ export const CARD_PADDING = { vertical: 6, horizontal: 9 };
 export const BORDER_WIDTH = 1;
 export const GAP = 8;
 
-// WebKit prints 1.25 px to the point and Chromium 1.33, so what fits WebKit's page fits both.
+// The style sheet sets 1.33 px to the point. Filling pages for WebKit's minimum leaves a reserve.
 const WEBKIT_PIXELS_PER_POINT = 1.25;
 const PAGE_HEIGHT_RESERVE = 12;
 
