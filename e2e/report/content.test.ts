@@ -62,7 +62,7 @@ test('12 Mondays before the first level and schedule are all listed', async ({ p
   const text = await readText(page, { doseLog });
 
   expect(text).toContain('Treatment began Mar 9, 2026');
-  expect(text).toContain('12 logged, 0 due 12 before the first schedule');
+  expect(text).toContain('12 logged, 0 due 12 before tracking began');
   expect(new Set(text.match(/Mon, \w+ \d+, 2026 9:00 AM Wegovy 0.25 mg Left belly/g)).size).toBe(
     12,
   );

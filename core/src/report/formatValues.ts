@@ -5,6 +5,7 @@ import {
   type Instant,
   type LocalDate,
 } from '../dates/index.ts';
+import { PAUSE_REASON_LABELS, type DosePause } from '../doses/index.ts';
 import { formatSignedNumber } from '../numbers/index.ts';
 import type { Medication, UnitSystem } from '../records/index.ts';
 import type { WeightLoss } from '../weight/index.ts';
@@ -40,6 +41,10 @@ export function formatWithKilograms(
 /** Returns `−8.7%` for a loss. */
 export function formatPercentChange({ lossPercent }: WeightLoss): string {
   return `${formatSignedNumber(-lossPercent, 1)}%`;
+}
+
+export function appendPauseReason(text: string, { reason }: DosePause): string {
+  return reason === 'other' ? text : `${text} (${PAUSE_REASON_LABELS[reason].toLowerCase()})`;
 }
 
 export function findMedication(doses: DoseSection, medicationId: string): Medication | undefined {

@@ -7,8 +7,10 @@ import {
 import { calculateHealthAverages, type HealthAverages } from '../../health/index.ts';
 import type { UnitSystem } from '../../records/index.ts';
 import type { ReportOptions, ReportSection } from '../reportForm.ts';
+import { findFirstTreatmentDate } from '../reportRange.ts';
 import { buildAverageSection, type AverageSection } from './averageSection.ts';
 import { buildDoseSection, type DoseSection } from './doseSection.ts';
+import { redactRecords } from './redactRecords.ts';
 import { selectSectionRecords, type ReportRecords } from './reportRecords.ts';
 import { buildSymptomSection, type SymptomSection } from './symptomSection.ts';
 import { buildWeightSection, type WeightSection } from './weightSection.ts';
@@ -21,25 +23,13 @@ export interface Report {
   range: DateRange;
   createdDate: LocalDate;
   questions: string | null;
+  /** Null without the dose section. */
+  treatmentStartDate: LocalDate | null;
   doses: DoseSection | null;
   weight: WeightSection | null;
   symptoms: SymptomSection | null;
   nutrition: (AverageSection<NutritionAverages | null> & { proteinTargetG: number | null }) | null;
   health: AverageSection<HealthAverages> | null;
-}
-
-/** Removes excluded data that another section reads, so that no figure can derive from it. */
-function redactRecords(records: ReportRecords, options: ReportOptions): ReportRecords {
-  const { sections, includesNotes } = options;
-  const redactNotes = <Item extends { note: string | null }>(items: Item[]): Item[] =>
-    includesNotes ? items : items.map((item) => ({ ...item, note: null }));
-  return {
-    ...records,
-    doseLevel: redactNotes(records.doseLevel),
-    doseLog: sections.includes('doses') ? redactNotes(records.doseLog) : [],
-    symptom: sections.includes('symptoms') ? redactNotes(records.symptom) : [],
-    weightEntry: sections.includes('weight') ? records.weightEntry : [],
-  };
 }
 
 export function buildReport(input: {
@@ -65,10 +55,11 @@ export function buildReport(input: {
     range,
     createdDate: today,
     questions,
+    treatmentStartDate: doses && findFirstTreatmentDate(input.records),
     doses,
-    weight: buildIfIncluded('weight', () => buildWeightSection(records, range, selected.weight)),
+    weight: buildIfIncluded('weight', () => buildWeightSection(records, selected.weight)),
     symptoms: buildIfIncluded('symptoms', () =>
-      buildSymptomSection(selected.symptoms, records.doseLog, doses?.currentSchedule ?? null),
+      buildSymptomSection(selected.symptoms, records.doseLog, doses),
     ),
     nutrition: buildIfIncluded('nutrition', () => ({
       ...buildAverageSection(selected.nutrition, range, calculateNutritionAverages),

@@ -2,37 +2,64 @@ import { isDateInRange, type DateRange, type LocalDate } from '../../dates/index
 import { listDoseHistory, type DoseHistoryEntry } from '../../doseLogging/index.ts';
 import {
   findPauseOnDate,
+  findScheduleInForce,
   listEffectiveLevels,
   listPauses,
+  matchDoseLogs,
   sortSchedules,
   summarizeAdherence,
   type AdherenceSummary,
   type DosePause,
+  type ScheduledDose,
 } from '../../doses/index.ts';
 import { listDosePeriods, type DosePeriod } from '../../escalation/index.ts';
 import type { DoseLevel, DoseSchedule, Medication } from '../../records/index.ts';
-import { findFirstTreatmentDate } from '../reportRange.ts';
-import { clipRange } from './clipRange.ts';
 import type { ReportRecords } from './reportRecords.ts';
 
 /** "Current" and "next" are relative to the last day of the range. */
 export interface DoseSection {
-  treatmentStartDate: LocalDate | null;
   medications: Medication[];
+  /** In the order in which they apply. */
   schedules: DoseSchedule[];
   /** The periods that overlap the range, oldest first. The last one is current. */
   periods: DosePeriod[];
-  /** The last schedule that started, also during a pause. */
+  /** During a pause, the schedule that the pause follows. */
   currentSchedule: DoseSchedule | null;
-  nextLevel: DoseLevel | null;
-  /** The pauses that overlap the range, clipped to it. */
-  pauses: (DosePause & DateRange)[];
   currentPause: DosePause | null;
+  nextLevel: DoseLevel | null;
+  /** Null unless the range ends today. */
+  plannedSchedule: DoseSchedule | null;
   /** Null unless the range ends today. */
   plannedPause: DosePause | null;
+  /** The pauses that ended inside the range, before its last day. */
+  endedPauses: (DosePause & DateRange)[];
   adherence: AdherenceSummary;
+  /** The logs that `adherence` omits, because their scheduled date is outside the range. */
+  dueOutsideRangeCount: number;
+  /** The logs whose amount differs from the level on their date. */
+  differentAmountCount: number;
   /** Oldest first. */
   history: DoseHistoryEntry[];
+  /** The last entry of `history` that has a log. */
+  lastDose: DoseHistoryEntry | null;
+}
+
+function countDueOutsideRange(
+  history: DoseHistoryEntry[],
+  scheduledDoses: ScheduledDose[],
+  range: DateRange,
+): number {
+  const logIds = new Set(history.map(({ log }) => log?.id));
+  return scheduledDoses.filter(
+    ({ date, doseLogId }) => doseLogId && logIds.has(doseLogId) && !isDateInRange(date, range),
+  ).length;
+}
+
+function countDifferentAmounts(history: DoseHistoryEntry[], periods: DosePeriod[]): number {
+  return history.filter(({ date, log }) => {
+    const period = periods.findLast(({ startDate }) => startDate <= date);
+    return log && period && log.amountMg !== period.level.amountMg;
+  }).length;
 }
 
 export function buildDoseSection(
@@ -40,36 +67,44 @@ export function buildDoseSection(
   range: DateRange,
   today: LocalDate,
 ): DoseSection {
-  const { endDate } = range;
+  const { startDate, endDate } = range;
   const schedules = sortSchedules(records.doseSchedule);
-  const history = { schedules, doseLogs: records.doseLog, today: endDate, range };
+  const levels = listEffectiveLevels(records.doseLevel);
   const pauses = listPauses(schedules);
-  // A level from outside the range discloses only its date and amount.
-  const levels = listEffectiveLevels(records.doseLevel).map((level) =>
-    isDateInRange(level.startDate, range) ? level : { ...level, changeReason: null, note: null },
-  );
+  const currentPause = findPauseOnDate({ schedules, date: endDate });
+  const isPlanned = (event: { startDate: LocalDate }): boolean =>
+    endDate === today && event.startDate > today;
+
+  const input = { schedules, doseLogs: records.doseLog, today: endDate, range };
+  const history = listDoseHistory(input)
+    .filter((entry) => isDateInRange(entry.date, range))
+    .reverse();
+  const periods = listDosePeriods({
+    ...input,
+    levels,
+    weightEntries: records.weightEntry,
+    symptoms: records.symptom,
+  });
 
   return {
-    treatmentStartDate: findFirstTreatmentDate(records),
     medications: records.medication,
     schedules,
-    periods: listDosePeriods({
-      ...history,
-      levels,
-      weightEntries: records.weightEntry,
-      symptoms: records.symptom,
-    }),
-    currentSchedule: schedules.findLast((schedule) => schedule.startDate <= endDate) ?? null,
+    periods,
+    currentSchedule:
+      schedules.find(({ id }) => id === currentPause?.scheduleId) ??
+      findScheduleInForce({ schedules, date: endDate }),
+    currentPause,
     nextLevel: levels.find((level) => level.startDate > endDate) ?? null,
-    pauses: pauses
-      .map((pause) => ({ ...pause, ...clipRange(pause, range) }))
-      .filter((pause) => pause.startDate <= pause.endDate),
-    currentPause: findPauseOnDate({ schedules, date: endDate }),
-    plannedPause: pauses.find((pause) => endDate === today && pause.startDate > today) ?? null,
-    adherence: summarizeAdherence(history),
-    history: listDoseHistory(history)
-      .filter((entry) => isDateInRange(entry.date, range))
-      .reverse(),
+    plannedSchedule: schedules.find(isPlanned) ?? null,
+    plannedPause: pauses.find(isPlanned) ?? null,
+    endedPauses: pauses
+      .map((pause) => ({ ...pause, endDate: pause.endDate ?? endDate }))
+      .filter((pause) => pause.endDate >= startDate && pause.endDate < endDate),
+    adherence: summarizeAdherence(input),
+    dueOutsideRangeCount: countDueOutsideRange(history, matchDoseLogs(input).scheduledDoses, range),
+    differentAmountCount: countDifferentAmounts(history, periods),
+    history,
+    lastDose: history.findLast((entry) => entry.log) ?? null,
   };
 }
 

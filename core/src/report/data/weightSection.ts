@@ -1,4 +1,4 @@
-import type { DateRange, LocalDate } from '../../dates/index.ts';
+import type { LocalDate } from '../../dates/index.ts';
 import {
   findPercentLossDate,
   summarizeWeightProgress,
@@ -19,11 +19,9 @@ export interface WeightSection {
 }
 
 export function buildWeightSection(
-  { profile, weightEntry }: ReportRecords,
-  range: DateRange,
+  { profile, weightEntry: weightEntries }: ReportRecords,
   entries: DatedWeight[],
 ): WeightSection {
-  const weightEntries = weightEntry.filter((entry) => entry.date <= range.endDate);
   const { baseline, loss } = summarizeWeightProgress({ profile, weightEntries });
   return {
     heightCm: profile.heightCm,

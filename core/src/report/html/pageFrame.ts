@@ -4,7 +4,7 @@ import { BORDER_WIDTH, GAP, TEXT_STYLES, type Block } from '../layout/metrics.ts
 import {
   collapseWhitespace,
   estimateTextHeight,
-  estimateTextWidth,
+  estimateStyledWidth,
 } from '../layout/textMetrics.ts';
 import { formatReportPeriod } from '../reportRange.ts';
 import { formatFullDate } from '../formatValues.ts';
@@ -22,8 +22,8 @@ function renderTitleAndPatient(report: Report, width: number, isFirstPage: boole
   const { lineHeight } = TEXT_STYLES[titleClass];
 
   const lineWidth =
-    estimateTextWidth(REPORT_TITLE, TEXT_STYLES[titleClass]) +
-    estimateTextWidth(name + birthText, TEXT_STYLES[nameClass]);
+    estimateStyledWidth(REPORT_TITLE, TEXT_STYLES[titleClass]) +
+    estimateStyledWidth(name + birthText, TEXT_STYLES[nameClass]);
   if (lineWidth + GAP <= width) {
     return {
       content: markup`<div class="spread">${title}<span class="${nameClass}"><bdi>${name}</bdi><span class="prose">${birthText}</span></span></div>`,
@@ -36,8 +36,7 @@ function renderTitleAndPatient(report: Report, width: number, isFirstPage: boole
   };
 }
 
-function formatProvenance({ doses, createdDate }: Report): string {
-  const startDate = doses?.treatmentStartDate;
+function formatProvenance({ treatmentStartDate: startDate, createdDate }: Report): string {
   if (!startDate) return 'Recorded by the patient.';
   const verb = startDate > createdDate ? 'begins' : 'began';
   return `Recorded by the patient. Treatment ${verb} ${formatFullDate(startDate)}.`;

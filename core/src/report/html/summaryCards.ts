@@ -4,9 +4,10 @@ import type { Report } from '../data/buildReport.ts';
 import { renderParagraph } from '../layout/blocks.ts';
 import { markup } from '../layout/markup.ts';
 import { BORDER_WIDTH, CARD_PADDING, GAP, TEXT_STYLES, type Block } from '../layout/metrics.ts';
-import { estimateTextHeight, estimateTextWidth } from '../layout/textMetrics.ts';
+import { estimateTextHeight, estimateStyledWidth } from '../layout/textMetrics.ts';
+import { formatAdherenceCard } from './adherenceCard.ts';
 import type { CardText } from './CardText.ts';
-import { formatAdherenceCard, formatCurrentDoseCard } from './doseCards.ts';
+import { formatCurrentDoseCard } from './currentDoseCard.ts';
 import { formatWeightCard } from './weightCard.ts';
 
 const MIN_HEADLINE_FONT_SIZE = 13;
@@ -20,7 +21,7 @@ interface Card extends CardText {
 /** Returns the largest font size at which every headline fits on one line. */
 function getHeadlineFontSize(cards: Card[]): number {
   const style = TEXT_STYLES.headline;
-  const scales = cards.map((card) => card.textWidth / estimateTextWidth(card.headline, style));
+  const scales = cards.map((card) => card.textWidth / estimateStyledWidth(card.headline, style));
   return Math.max(Math.floor(style.fontSize * Math.min(1, ...scales)), MIN_HEADLINE_FONT_SIZE);
 }
 
@@ -46,7 +47,7 @@ export function renderSummaryCards(report: Report, width: number): Block | null 
   const columns = [
     doses && { text: formatCurrentDoseCard(report, doses), relativeWidth: 33 },
     weight && { text: formatWeightCard(weight, report.unitSystem), relativeWidth: 38 },
-    doses && { text: formatAdherenceCard(report, doses), relativeWidth: 29 },
+    doses && { text: formatAdherenceCard(doses, report.range), relativeWidth: 29 },
   ].filter((column) => column !== null);
   if (columns.length === 0) return null;
 

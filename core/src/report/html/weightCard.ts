@@ -34,11 +34,11 @@ export function formatWeightCard(weight: WeightSection, unitSystem: UnitSystem):
   }
 
   return {
-    title: 'Weight change',
+    title: 'Weight change from baseline',
     headline: formatHeadline(weight, unitSystem),
     lines: [
       baseline && formatWeighIn('Baseline', baseline),
-      latest && formatWeighIn('Latest', latest),
+      latest ? formatWeighIn('Latest', latest) : baseline && 'No weigh-in in this period',
       fivePercentDate
         ? `5% loss first reached ${formatFullDate(fivePercentDate)}`
         : loss && '5% loss not reached',

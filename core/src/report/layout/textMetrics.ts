@@ -1,4 +1,5 @@
 import { sum } from 'd3-array';
+import { estimateTextWidth } from '../../charts/index.ts';
 
 export interface TextStyle {
   fontSize: number;
@@ -6,43 +7,15 @@ export interface TextStyle {
   isBold?: boolean;
 }
 
-// Upper bounds, in em, of the advance widths in Helvetica, Arial and Roboto.
-const WIDTH_CLASSES: [characters: string, widthEm: number][] = [
-  [" ijlI.,:;!'|’·", 0.28],
-  ['ftr()[]-', 0.35],
-  ['/\\"*', 0.44],
-  ['cksvxyz', 0.53],
-  ['abdeghnopqu0123456789JL$?_', 0.57],
-  ['ABEFKPSTVXYZ+−–=<>#&', 0.67],
-  ['CDGHNOQRUw', 0.78],
-  ['mMW%', 0.95],
-];
-const WIDTH_EM_BY_CHARACTER = new Map(
-  WIDTH_CLASSES.flatMap(([characters, widthEm]) =>
-    [...characters].map((character) => [character, widthEm] as const),
-  ),
-);
-// Latin, Greek, Cyrillic, CJK and Hangul glyphs fit an em square. Emoji and some scripts do not.
-const EM_SQUARE_PATTERN = /[ -\u052F\u3000-\u9FFF\uAC00-\uD7AF\uFF00-\uFFEF]/;
-const EM_SQUARE_WIDTH_EM = 1.05;
-const FALLBACK_WIDTH_EM = 1.6;
-const BOLD_WIDTH_FACTOR = 1.08;
-
 const MAX_PRESERVED_LINE_COUNT = 10;
 
-export function estimateTextWidth(text: string, { fontSize, isBold }: TextStyle): number {
-  const widthEm = sum(
-    text,
-    (character) =>
-      WIDTH_EM_BY_CHARACTER.get(character) ??
-      (EM_SQUARE_PATTERN.test(character) ? EM_SQUARE_WIDTH_EM : FALLBACK_WIDTH_EM),
-  );
-  return widthEm * fontSize * (isBold ? BOLD_WIDTH_FACTOR : 1);
+export function estimateStyledWidth(text: string, { fontSize, isBold }: TextStyle): number {
+  return estimateTextWidth(text, fontSize, isBold);
 }
 
 /** Models `overflow-wrap: break-word`: a word wider than `width` starts a line and then breaks. */
 function countWrappedLines(paragraph: string, width: number, style: TextStyle): number {
-  const spaceWidth = estimateTextWidth(' ', style);
+  const spaceWidth = estimateStyledWidth(' ', style);
   let lineCount = 1;
   let lineWidth = 0;
   const reserveWidth = (segmentWidth: number): void => {
@@ -52,12 +25,12 @@ function countWrappedLines(paragraph: string, width: number, style: TextStyle): 
   };
 
   for (const word of paragraph.split(' ')) {
-    const wordWidth = estimateTextWidth(word, style);
+    const wordWidth = estimateStyledWidth(word, style);
     reserveWidth(wordWidth);
     const segmentWidths =
       wordWidth <= width
         ? [wordWidth]
-        : [...word].map((character) => estimateTextWidth(character, style));
+        : [...word].map((character) => estimateStyledWidth(character, style));
     for (const segmentWidth of segmentWidths) {
       reserveWidth(segmentWidth);
       lineWidth += segmentWidth;
@@ -79,12 +52,12 @@ export function collapseWhitespace(text: string): string {
 /** Returns one line that fits `width`. It ends in an ellipsis if `text` is wider. */
 export function truncateText(text: string, width: number, style: TextStyle): string {
   const line = collapseWhitespace(text);
-  if (estimateTextWidth(line, style) <= width) return line;
+  if (estimateStyledWidth(line, style) <= width) return line;
 
-  let remainingWidth = width - estimateTextWidth('…', style);
+  let remainingWidth = width - estimateStyledWidth('…', style);
   let prefix = '';
   for (const character of line) {
-    remainingWidth -= estimateTextWidth(character, style);
+    remainingWidth -= estimateStyledWidth(character, style);
     if (remainingWidth < 0) break;
     prefix += character;
   }

@@ -10,7 +10,7 @@ import { createTable, type Column, type Table } from '../layout/table.ts';
 const STATUS_LABELS: Record<DoseHistoryEntry['status'], string> = {
   ...DOSE_STATUS_LABELS,
   unscheduled: 'Unscheduled',
-  untracked: 'Before the first schedule',
+  untracked: 'Before tracking began',
 };
 
 function createLogColumn(

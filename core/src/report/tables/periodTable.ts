@@ -1,3 +1,4 @@
+import { isDateInRange } from '../../dates/index.ts';
 import { getPeriodReasonLabel, type DosePeriod } from '../../escalation/index.ts';
 import { formatCount, formatDose, roundNumber } from '../../numbers/index.ts';
 import type { UnitSystem } from '../../records/index.ts';
@@ -15,11 +16,16 @@ import { createTable, type Column, type Table } from '../layout/table.ts';
 import { truncateText } from '../layout/textMetrics.ts';
 import { formatReportDates } from '../reportRange.ts';
 
+const NOT_TRACKED = 'Not tracked';
+
 const SYMPTOM_COLUMN: Column<DosePeriod> = {
   title: 'Symptom days',
   relativeWidth: 96,
-  formatCell: ({ symptomDayCount, countedDayCount, worstSeverity }) =>
-    `${symptomDayCount} of ${countedDayCount}${worstSeverity ? `, worst ${worstSeverity}` : ''}`,
+  formatCell: ({ isTracked, symptomDayCount, countedDayCount, worstSeverity }) => {
+    const dayCountText = `${symptomDayCount} of ${countedDayCount}`;
+    if (worstSeverity !== null) return `${dayCountText}, worst ${worstSeverity}`;
+    return isTracked ? dayCountText : NOT_TRACKED;
+  },
 };
 
 function formatDates({ status, startDate, endDate }: DosePeriod): string {
@@ -34,7 +40,7 @@ function formatWeeks({ weekCount, pausedDayCount }: DosePeriod): string {
 }
 
 function formatLoggedDoses({ isTracked, loggedCount, dueCount }: DosePeriod): string {
-  return isTracked ? `${loggedCount} of ${dueCount}` : 'Not tracked';
+  return isTracked ? `${loggedCount} of ${dueCount}` : NOT_TRACKED;
 }
 
 function listWeightColumns(unitSystem: UnitSystem): Column<DosePeriod>[] {
@@ -75,6 +81,21 @@ function createDoseColumn(doses: DoseSection, isSummary: boolean): Column<DosePe
   };
 }
 
+/** States why the figures of `periods` cover less than their dates. */
+function formatCaption({ range }: Report, doses: DoseSection, periods: DosePeriod[]): string {
+  const firstDate = periods[0]?.startDate ?? range.endDate;
+  const trackingDate = doses.schedules[0]?.startDate ?? firstDate;
+  return [
+    periods.length < doses.periods.length && `Latest ${periods.length} of ${doses.periods.length}`,
+    firstDate < range.startDate && `Counted from ${formatFullDate(range.startDate)}`,
+    firstDate < trackingDate &&
+      isDateInRange(trackingDate, range) &&
+      `Tracking began ${formatFullDate(trackingDate)}`,
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
+
 /** With `rowLimit`, returns the summary for page 1: the latest periods, without notes. */
 export function createPeriodTable(
   report: Report,
@@ -84,22 +105,18 @@ export function createPeriodTable(
 ): Table {
   const isSummary = rowLimit !== undefined;
   const periods = isSummary ? doses.periods.slice(-rowLimit) : doses.periods;
-  const captions = [
-    periods.length < doses.periods.length && `Latest ${periods.length} of ${doses.periods.length}`,
-    periods.some(({ startDate }) => startDate < report.range.startDate) &&
-      `Counted from ${formatFullDate(report.range.startDate)}`,
-  ];
+  const hasPause = periods.some((period) => period.pausedDayCount > 0);
   return createTable(
     {
       title: isSummary ? 'By dose level' : 'All dose levels',
-      caption: captions.filter(Boolean).join(' · '),
+      caption: formatCaption(report, doses, periods),
       items: periods,
       columns: [
         createDoseColumn(doses, isSummary),
         { title: 'Dates', relativeWidth: 128, formatCell: formatDates },
         {
           title: 'Weeks',
-          relativeWidth: doses.pauses.length > 0 ? 74 : 50,
+          relativeWidth: hasPause ? 74 : 50,
           formatCell: formatWeeks,
         },
         { title: 'Logged', relativeWidth: 54, formatCell: formatLoggedDoses },

@@ -1,6 +1,6 @@
 import { sum } from 'd3-array';
 import { createMarkPath, createTimeAxis, DOSE_MARK_LABELS } from '../../charts/index.ts';
-import { countDaysInRange } from '../../dates/index.ts';
+import { countDaysInRange, type DateRange } from '../../dates/index.ts';
 import type { Report } from '../data/buildReport.ts';
 import { renderHeading, stackBlocks } from '../layout/blocks.ts';
 import { markup, type Markup } from '../layout/markup.ts';
@@ -9,31 +9,36 @@ import { createDoseLane, DOSE_MARK_KINDS, renderDoseMarks } from './doseLane.ts'
 import type { Lane } from './Lane.ts';
 import { FONT_SIZE, renderLabel, renderStroke } from './svgElements.ts';
 import { createSymptomLanes } from './symptomLanes.ts';
+import { getTimelineRange } from './timelineRange.ts';
 import { createWeightLane } from './weightLane.ts';
 
 // A weight label in pounds also has its kilograms.
 const AXIS_LABEL_WIDTHS = { metric: 118, imperial: 132 };
-const LATEST_WEIGHT_LABEL_WIDTH = 34;
+const LATEST_WEIGHT_LABEL_WIDTHS = { metric: 34, imperial: 41 };
 const AXIS_HEIGHT = 17;
 
-const LEGEND_LABELS = { ...DOSE_MARK_LABELS, late: 'Over 2 days late' };
-
-function listLanes(report: Report, symptomLaneLimit: number): Lane[] {
+function listLanes(report: Report, range: DateRange, symptomLaneLimit: number): Lane[] {
   const { weight, doses, symptoms } = report;
   return [
     weight && createWeightLane(weight, report.unitSystem),
-    doses && createDoseLane(doses, report.range),
+    doses && createDoseLane(doses, range),
     ...(symptoms ? createSymptomLanes(symptoms, symptomLaneLimit) : []),
   ].filter((lane) => lane !== null);
 }
 
 function renderLegend({ doses, symptoms }: Report): Markup {
-  const statuses = new Set(
-    doses?.history.map(({ status }) => (status === 'untracked' ? 'unscheduled' : status)),
-  );
+  const statuses = new Set(doses?.history.map(({ status }) => status));
+  const labels = { ...DOSE_MARK_LABELS, late: 'Over 2 days late' };
+  // A log before the first schedule has the mark of an unscheduled one.
+  if (statuses.has('untracked')) {
+    labels.unscheduled = statuses.has('unscheduled')
+      ? 'Unscheduled or before tracking'
+      : 'Before tracking';
+    statuses.add('unscheduled');
+  }
   const items = DOSE_MARK_KINDS.filter((kind) => statuses.has(kind)).map((kind) => {
     const mark = renderDoseMarks(kind, createMarkPath({ kind, x: 5, y: 5, radius: 3.3 }));
-    return markup`<svg class="symbol" viewBox="0 0 10 10" width="10" height="10">${mark}</svg>${LEGEND_LABELS[kind]}`;
+    return markup`<svg class="symbol" viewBox="0 0 10 10" width="10" height="10">${mark}</svg>${labels[kind]}`;
   });
   if (symptoms?.entries.length) items.push(markup`Bar height: severity 1–5`);
   return markup`${items.map((item) => markup`<span class="legend">${item}</span> `)}`;
@@ -41,12 +46,16 @@ function renderLegend({ doses, symptoms }: Report): Markup {
 
 /** `growthFraction` is 0 for each lane's minimum height and 1 for its maximum. */
 function renderChart(
-  { range, unitSystem }: Report,
+  { unitSystem }: Report,
+  range: DateRange,
   lanes: Lane[],
   width: number,
   growthFraction: number,
 ): Block {
-  const bounds = { left: AXIS_LABEL_WIDTHS[unitSystem], right: width - LATEST_WEIGHT_LABEL_WIDTH };
+  const bounds = {
+    left: AXIS_LABEL_WIDTHS[unitSystem],
+    right: width - LATEST_WEIGHT_LABEL_WIDTHS[unitSystem],
+  };
   const axis = createTimeAxis({ range, plot: bounds, fontSize: FONT_SIZE, includesYear: true });
   const timeScale = { ...axis, dayWidth: (bounds.right - bounds.left) / countDaysInRange(range) };
 
@@ -76,7 +85,8 @@ function renderChart(
 
 /** Returns a block of at most `size.height`, or a taller one when the lanes need more. */
 export function renderTimeline(report: Report, size: Size, symptomLaneLimit: number): Block | null {
-  const lanes = listLanes(report, symptomLaneLimit);
+  const range = getTimelineRange(report);
+  const lanes = listLanes(report, range, symptomLaneLimit);
   if (lanes.length === 0) return null;
 
   const minHeight = HEADING_HEIGHT + AXIS_HEIGHT + sum(lanes, (lane) => lane.minHeight);
@@ -84,6 +94,6 @@ export function renderTimeline(report: Report, size: Size, symptomLaneLimit: num
   const growthFraction = Math.min(Math.max((size.height - minHeight) / maxGrowth, 0), 1);
   return stackBlocks([
     renderHeading('Timeline', renderLegend(report)),
-    renderChart(report, lanes, size.width, growthFraction),
+    renderChart(report, range, lanes, size.width, growthFraction),
   ]);
 }

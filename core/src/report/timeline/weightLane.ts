@@ -8,7 +8,7 @@ import { formatWeightValue, type DatedWeight } from '../../weight/index.ts';
 import type { WeightSection } from '../data/weightSection.ts';
 import { formatWithKilograms } from '../formatValues.ts';
 import { markup, type Markup } from '../layout/markup.ts';
-import { COLORS } from '../layout/metrics.ts';
+import { COLORS, TEXT_STYLES } from '../layout/metrics.ts';
 import type { Lane } from './Lane.ts';
 import {
   BASELINE_OFFSET,
@@ -82,7 +82,7 @@ export function createWeightLane(
       roundNumber(getY(toPercent(entry)), 1),
     ];
     const [x, y] = getPoint(latest);
-    const text = formatWeightValue(latest.weightKg, unitSystem);
+    const latestText = formatWithKilograms(formatWeightValue, latest.weightKg, unitSystem, '\n');
 
     return markup`${[
       renderLaneTitle(unitSystem === 'metric' ? 'Weight, kg' : 'Weight, lb (kg)', plot),
@@ -94,7 +94,14 @@ export function createWeightLane(
         renderAxisLabel(formatGridLabel(percent), plot, getY(percent)),
       ]),
       renderSeries(entries, getPoint),
-      renderLabel({ text, x: x + 4, y: y + BASELINE_OFFSET }, { anchor: 'start', isBold: true }),
+      latestText
+        .split('\n')
+        .map((text, index) =>
+          renderLabel(
+            { text, x: x + 4, y: y + BASELINE_OFFSET + index * TEXT_STYLES.body.lineHeight },
+            { anchor: 'start', isBold: index === 0 },
+          ),
+        ),
     ]}`;
   };
   return { minHeight: 72, maxHeight: 190, renderLane };

@@ -1,13 +1,8 @@
 import { findMedicationProduct } from '../../catalog/index.ts';
-import { addDays, countDaysInRange, formatDate, type LocalDate } from '../../dates/index.ts';
-import {
-  formatSchedule,
-  MEDICATION_FORM_LABELS,
-  PAUSE_REASON_LABELS,
-  type DosePause,
-} from '../../doses/index.ts';
+import { addDays } from '../../dates/index.ts';
+import { formatSchedule, MEDICATION_FORM_LABELS, type DosePause } from '../../doses/index.ts';
 import { formatPeriodLength } from '../../escalation/index.ts';
-import { formatCount, formatDose, formatNumber } from '../../numbers/index.ts';
+import { formatDose } from '../../numbers/index.ts';
 import type { DoseLevel } from '../../records/index.ts';
 import type { Report } from '../data/buildReport.ts';
 import type { DoseSection } from '../data/doseSection.ts';
@@ -15,11 +10,14 @@ import { NONE_RECORDED } from '../layout/blocks.ts';
 import { TEXT_STYLES } from '../layout/metrics.ts';
 import { truncateText } from '../layout/textMetrics.ts';
 import type { CardText } from './CardText.ts';
-import { findMedication, formatFullDate, formatMedicationName } from '../formatValues.ts';
+import {
+  appendPauseReason,
+  findMedication,
+  formatFullDate,
+  formatMedicationName,
+} from '../formatValues.ts';
 
 const MAX_MEDICATION_NAME_WIDTH = 150;
-const MAX_LISTED_DATE_COUNT = 2;
-const DAYS_PER_YEAR = 365;
 
 type Dose = Pick<DoseLevel, 'medicationId' | 'amountMg'>;
 
@@ -40,14 +38,10 @@ function formatOtherDose(doses: DoseSection, dose: Dose): string {
   return isCurrentMedication ? amount : `${amount} ${formatShortName(doses, dose)}`;
 }
 
-function formatPauseReason({ reason }: DosePause): string {
-  return `(${PAUSE_REASON_LABELS[reason].toLowerCase()})`;
-}
-
 function formatCurrentPause({ range, createdDate }: Report, pause: DosePause): string {
   const { startDate, endDate } = pause;
   const start = startDate < range.startDate ? 'before this period' : formatFullDate(startDate);
-  const text = `Paused since ${start} ${formatPauseReason(pause)}`;
+  const text = appendPauseReason(`Paused since ${start}`, pause);
   const hasPlannedEnd = endDate !== null && range.endDate === createdDate;
   return hasPlannedEnd ? `${text}, resumes ${formatFullDate(addDays(endDate, 1))}` : text;
 }
@@ -66,11 +60,18 @@ function formatRegimen(doses: DoseSection, level: DoseLevel): string {
     .join(' · ');
 }
 
+/** Returns null when the planned schedule only resumes the current one. */
+function formatPlannedSchedule({ currentSchedule, plannedSchedule }: DoseSection): string | null {
+  if (!plannedSchedule) return null;
+  const text = formatSchedule(plannedSchedule);
+  if (currentSchedule && formatSchedule(currentSchedule) === text) return null;
+  return `Planned: ${text} from ${formatFullDate(plannedSchedule.startDate)}`;
+}
+
 export function formatCurrentDoseCard(report: Report, doses: DoseSection): CardText {
-  const { nextLevel, currentPause, plannedPause } = doses;
+  const { lastDose, nextLevel, currentPause, plannedPause } = doses;
   const { range, createdDate } = report;
   const period = doses.periods.at(-1);
-  const lastDose = doses.history.findLast((entry) => entry.log);
   const title = range.endDate < createdDate ? 'At period end' : 'Current dose';
   return {
     title: currentPause ? `${title}: paused` : title,
@@ -85,44 +86,12 @@ export function formatCurrentDoseCard(report: Report, doses: DoseSection): CardT
         : 'No dose logged in this period',
       nextLevel &&
         `${nextLevel.startDate > createdDate ? 'Planned' : 'Later'}: ${formatOtherDose(doses, nextLevel)} from ${formatFullDate(nextLevel.startDate)}`,
+      formatPlannedSchedule(doses),
       plannedPause &&
-        `Planned: pause from ${formatFullDate(plannedPause.startDate)} ${formatPauseReason(plannedPause)}`,
-    ],
-  };
-}
-
-function formatAdherenceHeadline({ adherence, history }: DoseSection): string {
-  if (adherence.dueCount > 0)
-    return `${formatNumber(adherence.loggedCount)} of ${formatNumber(adherence.dueCount)} logged`;
-  return history.length > 0 ? `${formatNumber(history.length)} logged, 0 due` : NONE_RECORDED;
-}
-
-export function formatAdherenceCard({ range }: Report, doses: DoseSection): CardText {
-  const { loggedCount, onTimeCount, lateCount, notLoggedDates, longestIntervalDays } =
-    doses.adherence;
-  const untrackedCount = doses.history.filter(({ status }) => status === 'untracked').length;
-  const unscheduledCount = doses.adherence.unscheduledCount - untrackedCount;
-  const lastPause = doses.pauses.at(-1);
-  // In a range of up to a year, a month and a day identify one date.
-  const formatRangeDate = (date: LocalDate): string =>
-    formatDate(date, countDaysInRange(range) > DAYS_PER_YEAR ? 'monthDayYear' : 'monthDay');
-  const notLoggedText =
-    notLoggedDates.length > MAX_LISTED_DATE_COUNT
-      ? formatCount(notLoggedDates.length, 'dose')
-      : notLoggedDates.map(formatRangeDate).join(' and ');
-
-  return {
-    title: 'Doses in this period',
-    headline: formatAdherenceHeadline(doses),
-    lines: [
-      loggedCount > 0 && `${formatNumber(onTimeCount)} on time, ${formatNumber(lateCount)} late`,
-      notLoggedText && `Not logged: ${notLoggedText}`,
-      unscheduledCount > 0 && `Plus ${formatNumber(unscheduledCount)} unscheduled`,
-      untrackedCount > 0 && `${formatNumber(untrackedCount)} before the first schedule`,
-      lastPause &&
-        `Paused ${formatRangeDate(lastPause.startDate)} – ${formatRangeDate(lastPause.endDate)} ${formatPauseReason(lastPause)}`,
-      doses.pauses.length > 1 && formatCount(doses.pauses.length - 1, 'earlier pause'),
-      longestIntervalDays !== null && `Longest interval ${formatCount(longestIntervalDays, 'day')}`,
+        appendPauseReason(
+          `Planned: pause from ${formatFullDate(plannedPause.startDate)}`,
+          plannedPause,
+        ),
     ],
   };
 }
