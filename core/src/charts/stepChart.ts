@@ -60,6 +60,8 @@ export interface StepChart {
   pauses: Rectangle[];
   /** One for each consecutive use of a product. A divider is drawn between two segments. */
   segments: ProductSegment[];
+  /** The top of a divider, below the rows of product names and annotations. */
+  dividerTop: number;
   /** Product names; empty when the range has one segment. */
   segmentLabels: ChartLabel[];
   /** Null unless the range continues after today. */
@@ -154,6 +156,7 @@ export function createStepChart(input: StepChartInput): StepChart {
     levelLabels: createLevelLabels({ steps, marks, ruleXs, plot, fontSize, today }),
     pauses: pauseRuns.map(({ left, right }) => ({ ...plot, left, right, top: bandTop })),
     segments,
+    dividerTop: bandTop,
     segmentLabels: hasSwitch ? createLabelRow(segments, plot.top + fontSize, input) : [],
     todayLine: todayXs[0] === undefined ? null : { x: todayXs[0], top: bandTop },
     annotations: createLabelRow(annotatedBounds, bandTop - fontSize * 0.4, input),

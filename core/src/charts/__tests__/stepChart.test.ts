@@ -123,6 +123,16 @@ test('gives each product its own scale and no riser', () => {
   });
 });
 
+test('starts the divider of two products below an annotation that spans both', () => {
+  const { dividerTop, annotations } = createChart({
+    levels: [createLevel(0, 1), createLevel(10, 14, { medicationId: 'tablets' })],
+    schedules: [createWeeklySchedule({ startDate: getDate(20) })],
+  });
+
+  expect(annotations).toContainEqual({ text: 'Not tracked', x: 100, y: 24 });
+  expect(dividerTop).toBe(28);
+});
+
 test('draws an unlogged dose below the line among three years of daily doses', () => {
   const { marks } = createChart({
     schedules: [createDailySchedule()],

@@ -27,6 +27,7 @@ interface DosePeriodRowProps {
 export function DosePeriodRow({ period, showsMedication }: DosePeriodRowProps): ReactNode {
   const colors = useColors();
   const figures = listPeriodFigures(period, useProfile().unitSystem);
+  const columnWidths = figures.length === 1 ? FIGURE_WIDTHS.slice(0, 1) : FIGURE_WIDTHS;
   const dates = formatLevelSpan(period, useToday());
   const dose = formatDose(period.level.amountMg);
   const title =
@@ -55,7 +56,7 @@ export function DosePeriodRow({ period, showsMedication }: DosePeriodRowProps): 
       </Row>
       {figures.length > 0 && (
         <Row wrap align="flex-start" gap="xs">
-          {FIGURE_WIDTHS.map((width, index) => (
+          {columnWidths.map((width, index) => (
             <FigureColumn key={index} figure={figures[index]} width={width} />
           ))}
         </Row>

@@ -14,7 +14,7 @@ interface LayerProps {
 
 function BackgroundLayer({ chart, layout: { plot } }: LayerProps): ReactNode {
   const colors = useColors();
-  const rules = chart.segments.slice(1).map(({ left }) => ({ x: left, top: plot.top }));
+  const rules = chart.segments.slice(1).map(({ left }) => ({ x: left, top: chart.dividerTop }));
   return (
     <>
       <Defs>
