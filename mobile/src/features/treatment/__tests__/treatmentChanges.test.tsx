@@ -57,6 +57,15 @@ describe('schedule', () => {
     expect(screen.getByText('3-week streak')).toBeVisible();
   });
 
+  it('names the first dose day before the change is saved', async () => {
+    await openTreatmentForm(/^Change schedule/);
+
+    await selectOption('Monday');
+    await selectOption('Thursday');
+
+    expect(await screen.findByText(/^The first dose day is Thu, Jan 21\./)).toBeVisible();
+  });
+
   it('corrects and then deletes a change', async () => {
     const doseSchedule = [createWeeklySchedule(), createDailySchedule({ startDate: '2027-01-19' })];
     const app = await openTreatmentForm(/^New schedule/, { doseSchedule });
