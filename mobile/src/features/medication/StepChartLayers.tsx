@@ -14,7 +14,8 @@ interface LayerProps {
 
 function BackgroundLayer({ chart, layout: { plot } }: LayerProps): ReactNode {
   const colors = useColors();
-  const rules = chart.segments.slice(1).map(({ left }) => ({ x: left, top: chart.dividerTop }));
+  const ruleXs = new Set(chart.segments.slice(1).map(({ left }) => left));
+  if (chart.todayLine) ruleXs.add(chart.todayLine.x);
   return (
     <>
       <Defs>
@@ -33,12 +34,12 @@ function BackgroundLayer({ chart, layout: { plot } }: LayerProps): ReactNode {
           fill="url(#pause)"
         />
       ))}
-      {rules.concat(chart.todayLine ?? []).map(({ x, top }) => (
+      {[...ruleXs].map((x) => (
         <Line
-          key={`${x},${top}`}
+          key={x}
           x1={x}
           x2={x}
-          y1={top}
+          y1={chart.dividerTop}
           y2={plot.bottom}
           stroke={colors.mutedText}
           strokeOpacity={0.6}
