@@ -34,9 +34,10 @@ const ROUTE_PLUGINS = [
   productRoutes,
 ];
 
-// HTTP clients send a default Content-Type with an empty POST, which Fastify would refuse.
+// HTTP clients send a default Content-Type with an empty POST or DELETE, which Fastify would refuse.
 async function ignoreEmptyBodyType({ raw: { headers } }: FastifyRequest): Promise<void> {
-  if (headers['content-length'] === '0') delete headers['content-type'];
+  const hasBody = Number(headers['content-length']) > 0 || 'transfer-encoding' in headers;
+  if (!hasBody) delete headers['content-type'];
 }
 
 /**

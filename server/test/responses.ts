@@ -1,11 +1,14 @@
 import { accountSchema, errorResponseSchema } from '@evenstep/core';
 import type { LightMyRequestResponse } from 'fastify';
+import { z } from 'zod';
 import type { TestUser } from './testApp.ts';
+
+const errorBodySchema = errorResponseSchema.extend({ field: z.string().optional() }).strict();
 
 /** Returns `200` for a success, and the status with its code for an error: `400 invalid_code`. */
 export function formatStatus({ statusCode, json }: LightMyRequestResponse) {
   if (statusCode < 400) return String(statusCode);
-  return `${statusCode} ${errorResponseSchema.strict().parse(json()).code}`;
+  return `${statusCode} ${errorBodySchema.parse(json()).code}`;
 }
 
 export async function fetchAccount(user: TestUser) {

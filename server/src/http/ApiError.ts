@@ -1,18 +1,22 @@
 interface ApiErrorOptions extends ErrorOptions {
   headers?: Record<string, string>;
+  /** The dotted path of the invalid request field. */
+  field?: string;
 }
 
-/** An error that becomes the response `{ code, message }`. The app shows `message` to the user. */
+/** Becomes the response `{ code, message, field }`. The app shows `message` to the user. */
 export class ApiError extends Error {
   readonly statusCode: number;
   readonly code: string;
   readonly headers: Record<string, string>;
+  readonly field: string | undefined;
 
   constructor(statusCode: number, code: string, message: string, options: ApiErrorOptions = {}) {
     super(message, options);
     this.statusCode = statusCode;
     this.code = code;
     this.headers = options.headers ?? {};
+    this.field = options.field;
   }
 }
 

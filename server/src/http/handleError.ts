@@ -6,8 +6,11 @@ function toApiError(error: FastifyError, request: FastifyRequest): ApiError {
   const { validation, statusCode = 500, code } = error;
   if (error instanceof ApiError) return error;
 
-  const validationMessage = validation?.[0]?.message;
-  if (validationMessage) return new ApiError(400, 'invalid_request', validationMessage);
+  const issue = validation?.[0];
+  if (issue?.message) {
+    const field = issue.instancePath.slice(1).replaceAll('/', '.') || undefined;
+    return new ApiError(400, 'invalid_request', issue.message, { field });
+  }
 
   if (code === 'FST_ERR_CTP_BODY_TOO_LARGE') {
     return new ApiError(413, 'body_too_large', 'This is too large to send.');
@@ -25,12 +28,12 @@ export function handleError(
   request: FastifyRequest,
   reply: FastifyReply,
 ): void {
-  const { statusCode, code, message, headers } = toApiError(error, request);
+  const { statusCode, code, message, field, headers } = toApiError(error, request);
   if (statusCode >= 500) request.log.error({ err: error }, 'Request failed');
   else if (error.cause) request.log.warn({ err: error }, 'Request refused');
 
   reply
     .code(statusCode)
     .headers(headers)
-    .send({ code, message } satisfies ErrorResponse);
+    .send({ code, message, field } satisfies ErrorResponse & { field?: string });
 }

@@ -34,7 +34,9 @@ async function saveRecord(
   const change = { type, id, updatedAt, fields };
   const [result] = (await pushChanges(dependencies, userId, [change])).results;
   if (result?.status === 'applied') return toRecordBody(result.storedChange ?? change);
-  if (result?.status === 'rejected') throw new ApiError(400, 'invalid_record', result.reason);
+  if (result?.status === 'rejected') {
+    throw new ApiError(400, 'invalid_record', result.reason, { field: result.field ?? undefined });
+  }
   throw new ApiError(409, 'superseded', 'This was changed more recently on another device.');
 }
 

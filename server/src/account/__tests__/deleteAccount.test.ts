@@ -46,6 +46,13 @@ describe('DELETE /account', () => {
     expect((await secondDevice.sendRequest('GET', '/account')).statusCode).toBe(401);
   });
 
+  it('accepts a Content-Type header without a body', async () => {
+    const { app, signIn } = await createTestApp({ store });
+    const headers = { ...(await signIn()).headers, 'content-type': 'application/json' };
+
+    expect((await app.inject({ method: 'DELETE', url: '/account', headers })).statusCode).toBe(204);
+  });
+
   it('starts an empty account at the next sign-in', async () => {
     const { signIn } = await createTestApp({ store });
     const user = await signIn();

@@ -30,10 +30,19 @@ describe('POST /doses', () => {
 
     const response = await user.sendRequest('POST', '/doses', createDoseLog(overrides));
 
-    expect([response.statusCode, response.json()]).toEqual([
-      400,
-      { code: 'invalid_record', message },
-    ]);
+    expect(formatStatus(response)).toBe('400 invalid_record');
+    expect(response.json().message).toBe(message);
+  });
+
+  it.each(['updatedAt', 'takenAt'])('names a missing %s', async (field) => {
+    const user = await createTestUser(store);
+
+    const response = await user.sendRequest('POST', '/doses', {
+      ...createDoseLog(),
+      [field]: undefined,
+    });
+
+    expect(response.json().field).toBe(field);
   });
 });
 
