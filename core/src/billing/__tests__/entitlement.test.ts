@@ -1,4 +1,6 @@
+import * as fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
+import { MS_PER_DAY } from '../../dates/index.ts';
 import { calculateEntitlement } from '../entitlement.ts';
 
 function toInstant(date) {
@@ -77,6 +79,37 @@ describe('calculateEntitlement', () => {
 
   it('does not repeat a used credit after a later subscription', () => {
     expect(summarizeEntitlement('2027-03-10', [MARCH], ['2027-01-01'])[2]).toBe('2027-04-01');
+  });
+
+  it('counts the day that a trial and its first paid period share once', () => {
+    const periods = [createPeriod('2027-02-15', '2027-03-02', { isTrial: true }), MARCH];
+
+    expect(summarizeEntitlement('2027-03-10', periods, ['2027-02-20'])[2]).toBe('2027-05-01');
+  });
+
+  it('adds 30 days to the later of now and the expiry for any history', () => {
+    const now = new Date('2027-03-01');
+    const toOffsetInstant = (dayCount) => toInstant(now.getTime() + dayCount * MS_PER_DAY);
+    const pastDayArbitrary = fc.integer({ min: -200, max: 0 });
+    const periodArbitrary = fc
+      .tuple(pastDayArbitrary, fc.nat(60), fc.option(pastDayArbitrary.map(toOffsetInstant)))
+      .map(([startDay, dayCount, revokedAt]) =>
+        createPeriod(toOffsetInstant(startDay), toOffsetInstant(startDay + dayCount), {
+          revokedAt,
+        }),
+      );
+    const creditsArbitrary = fc.array(pastDayArbitrary.map(toOffsetInstant));
+
+    const property = fc.property(fc.array(periodArbitrary), creditsArbitrary, (periods, times) => {
+      const calculateExpiryMs = (referralCreditTimes) =>
+        new Date(
+          calculateEntitlement({ periods, referralCreditTimes, now }).expiresAt ?? 0,
+        ).getTime();
+      const startMs = Math.max(now.getTime(), calculateExpiryMs(times));
+
+      expect(calculateExpiryMs([...times, now.toISOString()]) - startMs).toBe(30 * MS_PER_DAY);
+    });
+    fc.assert(property, { seed: 1, numRuns: 500 });
   });
 
   it('adds overlapping credits in sequence', () => {
