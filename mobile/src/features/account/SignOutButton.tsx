@@ -2,12 +2,13 @@ import { formatCount } from '@evenstep/core';
 import type { ReactNode } from 'react';
 import { Button } from '../../design/index.ts';
 import { useDialogs } from '../../services/dialogs/useDialogs.ts';
-import { isConnectionError } from '../../services/network/ApiError.ts';
 import { useServices } from '../../services/ServicesContext.ts';
 import { useAsyncAction } from '../forms/index.ts';
 import { useAuth, useSession } from '../session/index.ts';
+import { revokeToken } from './revokeToken.ts';
 
-const PHOTO_WARNING = 'Any meal photos are kept only on this phone and will be deleted.';
+const LOCAL_DATA_WARNING =
+  'Any meal photos or unfinished workouts are only on this phone and will be deleted.';
 
 function getWarning(unsyncedCount: number): {
   title: string;
@@ -17,20 +18,20 @@ function getWarning(unsyncedCount: number): {
   if (unsyncedCount === 0) {
     return {
       title: 'Sign out?',
-      message: `Your records stay in your account and are removed from this phone. ${PHOTO_WARNING}`,
+      message: `Your records stay in your account and are removed from this phone. ${LOCAL_DATA_WARNING}`,
       confirmLabel: 'Sign out',
     };
   }
   return {
     title: `Sign out and lose ${formatCount(unsyncedCount, 'unsynced change')}?`,
-    message: `What hasn’t reached your account will be lost. To keep it, stay signed in until it syncs. ${PHOTO_WARNING}`,
+    message: `What hasn’t reached your account will be lost. To keep it, stay signed in until it syncs. ${LOCAL_DATA_WARNING}`,
     confirmLabel: 'Sign out anyway',
   };
 }
 
 export function SignOutButton({ variant = 'text' }: { variant?: 'text' | 'outlined' }): ReactNode {
   const { accountId, api, syncEngine } = useSession();
-  const { crashReporter } = useServices();
+  const services = useServices();
   const eraseSession = useAuth((state) => state.eraseSession);
   const dialogs = useDialogs();
 
@@ -41,10 +42,7 @@ export function SignOutButton({ variant = 'text' }: { variant?: 'text' | 'outlin
     const warning = getWarning(countUnsyncedChanges());
     if (!(await dialogs.confirmAction({ ...warning, isDestructive: true }))) return;
 
-    // Not awaited: signing out needs no connection, and it deletes the only copy of the token.
-    api.sendRequest({ method: 'POST', path: '/auth/sign-out' }).catch((error: unknown) => {
-      if (!isConnectionError(error)) crashReporter.recordError(error);
-    });
+    revokeToken(services, api);
     await eraseSession(accountId);
   });
 

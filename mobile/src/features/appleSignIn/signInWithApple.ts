@@ -6,6 +6,7 @@ import {
 } from '@evenstep/core';
 import { createApiClient } from '../../services/network/apiClient.ts';
 import type { Services } from '../../services/Services.ts';
+import { revokeToken } from '../account/revokeToken.ts';
 import { saveDisplayName } from './saveDisplayName.ts';
 
 /** Resolves to null when the user cancels. */
@@ -32,17 +33,17 @@ export async function signInWithApple(services: Services): Promise<SignInRespons
     responseSchema: signInResponseSchema,
   });
 
-  // A name that the server would reject must not block sign-in.
-  const displayName = nameSchema.safeParse(await keyValueStore.getItem(nameKey)).data;
-  if (displayName) {
-    // No session exists yet for a 401 to end.
-    const authentication = { token: response.token, onUnauthorized: () => {} };
-    await saveDisplayName(
-      services,
-      createApiClient(network.httpClient, authentication),
-      displayName,
-    );
+  // No session exists yet for a 401 to end.
+  const authentication = { token: response.token, onUnauthorized: () => {} };
+  const api = createApiClient(network.httpClient, authentication);
+  try {
+    // A name that the server would reject must not block sign-in.
+    const displayName = nameSchema.safeParse(await keyValueStore.getItem(nameKey)).data;
+    if (displayName) await saveDisplayName(services, api, displayName);
+    await keyValueStore.removeItem(nameKey);
+  } catch (error) {
+    revokeToken(services, api);
+    throw error;
   }
-  await keyValueStore.removeItem(nameKey);
   return response;
 }

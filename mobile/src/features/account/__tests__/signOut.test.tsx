@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import {
   createTestEmail,
   pressButton,
@@ -17,22 +17,69 @@ async function changeUnits(app) {
   await screen.findByText('1 change waiting to sync');
 }
 
+/** Returns the token of the session that ended. */
+async function signOut(app) {
+  const { token } = await app.services.credentialStore.readCredentials();
+  await pressButton('Sign out');
+  await app.dialogs.answerDialog('Sign out');
+  await expectErasedPhone(app);
+  return token;
+}
+
+function expectRevokedToken(app, token) {
+  const headers = { Authorization: `Bearer ${token}` };
+  return waitFor(() =>
+    expect(app.network.httpClient.get('/account', { headers })).rejects.toMatchObject({
+      status: 401,
+    }),
+  );
+}
+
 describe('signing out', () => {
-  it('revokes the token and erases the phone, and the next sign-in opens Today', async () => {
+  it('revokes the token', async () => {
     const app = await renderApp({ server, route: '/menu' });
-    const { token } = await app.services.credentialStore.readCredentials();
 
-    await pressButton('Sign out');
-    await app.dialogs.answerDialog('Sign out');
+    await expectRevokedToken(app, await signOut(app));
+  });
 
-    await expectErasedPhone(app);
-    const headers = { Authorization: `Bearer ${token}` };
-    await waitFor(() =>
-      expect(app.network.httpClient.get('/account', { headers })).rejects.toMatchObject({
-        status: 401,
-      }),
-    );
+  it('revokes the token on reconnect after an offline sign-out', async () => {
+    const app = await renderApp({ server, route: '/menu' });
+    await screen.findByText('Up to date');
+    app.network.goOffline();
+    const token = await signOut(app);
+
+    await act(async () => app.network.goOnline());
+
+    await expectRevokedToken(app, token);
+  });
+
+  it('revokes the token on foreground after a 503', async () => {
+    const app = await renderApp({ server, route: '/menu' });
+    const removeStub = app.network.stubRoute('POST /auth/sign-out', () => ({ status: 503 }));
+    const token = await signOut(app);
+    removeStub();
+
+    await app.resumeApp();
+
+    await expectRevokedToken(app, token);
+  });
+
+  it.each([204, 401])('sends no second revocation after status %i', async (status) => {
+    const app = await renderApp({ route: '/menu' });
+    app.network.stubRoute('POST /auth/sign-out', () => ({ status }));
+    await signOut(app);
+
+    await app.resumeApp();
+
+    expect(app.network.requests.map(({ route }) => route)).toEqual(['POST /auth/sign-out']);
+  });
+
+  it('opens Today at the next sign-in', async () => {
+    const app = await renderApp({ server, route: '/menu' });
+    await signOut(app);
+
     await signInThroughScreens(server, app.account.email);
+
     expect(await screen.findByRole('button', { name: 'Log dose' })).toBeOnTheScreen();
   });
 

@@ -77,6 +77,16 @@ it.each([
   expect(listRecords('profile')).toMatchObject([{ displayName: expectedName, heightCm: 164 }]);
 });
 
+it('revokes the new token when saving the name fails', async () => {
+  const { network, user } = await openWelcome();
+  network.stubRoute('PUT /profile', () => ({ status: 503 }));
+
+  await pressButton('Continue with Apple');
+
+  await screen.findByText(/^Something went wrong/);
+  await waitFor(() => expect(user.pushChanges([])).rejects.toMatchObject({ status: 401 }));
+});
+
 it('stays on Welcome with no message when the user cancels', async () => {
   const { network } = await openWelcome({ isCancelled: true });
 
