@@ -29,7 +29,7 @@ function RouteRow({
 export function MenuScreen(): ReactNode {
   const { email } = useAccount();
   const isPro = useIsPro();
-  const checkPro = useProGate();
+  const requirePro = useProGate();
   const syncSummary = useSyncStatus(formatSyncSummary);
 
   return (
@@ -45,7 +45,7 @@ export function MenuScreen(): ReactNode {
           Icon={FileText}
           title="Provider report"
           value={isPro ? null : 'Pro'}
-          onPress={() => checkPro() && router.navigate('/report')}
+          onPress={() => requirePro() && router.navigate('/report')}
         />
         <RouteRow
           Icon={Crown}

@@ -1,4 +1,4 @@
-import { isProActive } from '@evenstep/core';
+import { hasStoreSubscription } from '@evenstep/core';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { BillingError } from '../../services/billing/Billing.ts';
 import { ApiError } from '../../services/network/ApiError.ts';
@@ -19,9 +19,9 @@ export function PurchaseListener(): ReactNode {
   async function resendPurchases(): Promise<void> {
     try {
       const purchases = await billing.getEntitlement();
-      // An active purchase without Pro means that the server missed a renewal notification.
-      const isPro = isProActive(entitlement, getNow());
-      await submitPurchases(purchases.filter(({ isFinished }) => !isFinished || !isPro));
+      // An active purchase that `entitlement` lacks means a missed renewal notification.
+      const isSubscribed = hasStoreSubscription(entitlement, getNow());
+      await submitPurchases(purchases.filter(({ isFinished }) => !isFinished || !isSubscribed));
     } catch (error) {
       const isRetriedLater = error instanceof ApiError || error instanceof BillingError;
       if (!isRetriedLater) crashReporter.recordError(error);

@@ -1,6 +1,6 @@
 import { hasStoreSubscription } from '@evenstep/core';
 import { router } from 'expo-router';
-import Sparkles from 'lucide-react-native/icons/sparkles';
+import Crown from 'lucide-react-native/icons/crown';
 import type { ReactNode } from 'react';
 import { Linking } from 'react-native';
 import { AppText, Banner, Button, Caption, Card, CardHeader, Column } from '../../design/index.ts';
@@ -19,7 +19,11 @@ export function SubscriptionScreen(): ReactNode {
   const { entitlement } = useAccount();
   const dialogs = useDialogs();
   const store = STORE_DETAILS[billing.store];
-  const { title, status, detail } = describeEntitlement(entitlement, store.name, getNow());
+  const { title, status, detail } = describeEntitlement(entitlement, getNow());
+  const isSubscribed = hasStoreSubscription(entitlement, getNow());
+  // After a failed renewal, Pro has ended while the store still retries the charge.
+  const hasLapsed =
+    !isSubscribed && (entitlement.source === 'trial' || entitlement.source === 'subscription');
   const storeLink = useAsyncAction(() => Linking.openURL(store.subscriptionsUrl));
   const { restorePurchases, runningAction, notice } = usePurchaseActions(() =>
     dialogs.showMessage('Subscription restored', 'Pro is on for this account.'),
@@ -29,7 +33,7 @@ export function SubscriptionScreen(): ReactNode {
     <>
       {notice && <Banner {...notice} />}
       <Banner tone="danger" message={storeLink.errorMessage} />
-      {hasStoreSubscription(entitlement, getNow()) ? (
+      {isSubscribed ? (
         <Button label="Manage subscription" onPress={storeLink.run} />
       ) : (
         <Button label="See plans" onPress={() => router.navigate('/paywall')} />
@@ -46,11 +50,14 @@ export function SubscriptionScreen(): ReactNode {
   return (
     <StackScreen title="Subscription" footer={footer}>
       <Card>
-        <CardHeader title={title} Icon={Sparkles} />
+        <CardHeader title={title} Icon={Crown} />
         <Column gap="xs">
           <AppText variant="bodyStrong">{status}</AppText>
           <Caption>{detail}</Caption>
         </Column>
+        {hasLapsed && (
+          <Button variant="outlined" label="Manage subscription" onPress={storeLink.run} />
+        )}
       </Card>
       <Column>
         <AppText role="heading" variant="heading">

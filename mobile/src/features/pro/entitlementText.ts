@@ -10,10 +10,9 @@ export function formatExpiryDate(expiresAt: Instant): string {
   return formatDate(getDeviceDate(new Date(expiresAt)), 'monthDayYear');
 }
 
-/** `expiresAt` includes referral days, so it is never presented as the date of a charge. */
+/** `expiresAt` includes referral days and the App Store trial's 15th day, so it is no charge date. */
 export function describeEntitlement(
   entitlement: Entitlement,
-  storeName: string,
   now: Date,
 ): { title: string; status: string; detail: string } {
   const dateText = entitlement.expiresAt && formatExpiryDate(entitlement.expiresAt);
@@ -36,6 +35,7 @@ export function describeEntitlement(
   return {
     title: entitlement.source === 'trial' ? 'Pro trial' : 'Pro',
     status,
-    detail: `It renews unless you cancel. See your next charge date, change plan or cancel in ${storeName}.`,
+    detail:
+      'Unless you cancel, your next charge can come before that date. The store where you subscribed shows when.',
   };
 }

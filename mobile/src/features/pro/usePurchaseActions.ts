@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { BillingError } from '../../services/billing/Billing.ts';
 import { ApiError } from '../../services/network/ApiError.ts';
 import { useServices } from '../../services/ServicesContext.ts';
+import { isRequestRejected } from '../../sync/retry.ts';
 import { useAsyncAction } from '../forms/index.ts';
 import { useAccountRequest } from '../session/index.ts';
 import {
@@ -52,7 +53,7 @@ export function usePurchaseActions(onSubscribed: () => void): PurchaseActions {
     try {
       reportResult(await submitPurchases([purchase]));
     } catch (error) {
-      const isTemporary = error instanceof ApiError && (error.status ?? 500) >= 500;
+      const isTemporary = error instanceof ApiError && !isRequestRejected(error);
       if (!isTemporary) throw error;
       setNotice(UNCONFIRMED_NOTICE);
     }

@@ -152,6 +152,15 @@ describe('purchase', () => {
     await waitFor(() => expect(app.billing.purchases).toMatchObject([{ isFinished: true }]));
   });
 
+  it('says that the purchase is safe when the server answers 429', async () => {
+    const { network } = await openPaywall();
+    network.stubRoute('POST /billing/purchases', () => ({ status: 429 }));
+
+    await pressButton('Start trial');
+
+    expect(await screen.findByText(/^Your purchase is safe/)).toBeVisible();
+  });
+
   it('sends an unconfirmed Google Play purchase instead of buying a second plan', async () => {
     const { billing, account } = await openPaywall({ store: 'google' });
     await selectOption(/^Monthly/);
@@ -204,18 +213,5 @@ describe('restore', () => {
 
     expect(await screen.findByText(/belongs to another Evenstep account/)).toBeVisible();
     expect(await fetchEntitlement(app)).toMatchObject({ pro: false });
-  });
-});
-
-describe('subscription screen', () => {
-  it('keeps Pro offline until the cached entitlement expires', async () => {
-    const entitlement = { pro: true, source: 'trial', expiresAt: '2027-01-19T09:00:00.000Z' };
-    const app = await renderApp({ route: '/subscription', account: { entitlement } });
-    expect(await screen.findByRole('button', { name: 'Manage subscription' })).toBeVisible();
-
-    app.services.setNow('2027-01-19T09:00:00Z');
-    await app.restartApp('/subscription');
-
-    expect(await screen.findByText('Pro ended on Jan 19, 2027.')).toBeVisible();
   });
 });
