@@ -104,6 +104,18 @@ export function createProfileFormSchema({
     }));
 }
 
+/** Parses a form during typing. A field that is invalid in `values` is read from `defaultValues`. */
+export function parseValidProfileFields(input: {
+  schema: z.ZodType<ProfileEdits, ProfileFormText>;
+  values: ProfileFormText;
+  defaultValues: ProfileFormText;
+}): ProfileEdits | undefined {
+  const { schema, values, defaultValues } = input;
+  const invalidNames = new Set(schema.safeParse(values).error?.issues.map(({ path }) => path[0]));
+  const validEntries = Object.entries(values).filter(([name]) => !invalidNames.has(name));
+  return schema.safeParse({ ...defaultValues, ...Object.fromEntries(validEntries) }).data;
+}
+
 /** Omits the fields that equal those of `profile`, so that a save keeps another phone's edits. */
 export function getChangedProfileFields(
   profile: ProfileEdits,

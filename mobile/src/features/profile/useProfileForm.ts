@@ -3,6 +3,7 @@ import {
   findLatestWeight,
   getChangedProfileFields,
   getNutritionTargets,
+  parseValidProfileFields,
   toProfileFormText,
   type NutritionTargets,
   type ProfileEdits,
@@ -42,14 +43,15 @@ export function useProfileForm(): ProfileForm {
   const { unitSystem } = profile;
 
   const schema = createProfileFormSchema({ profile, decimalSeparator, today });
+  const defaultValues = toProfileFormText({ profile, decimalSeparator, today, weightEntries });
   const form = useForm<ProfileFormText, unknown, ProfileEdits>({
-    defaultValues: toProfileFormText({ profile, decimalSeparator, today, weightEntries }),
+    defaultValues,
     resolver: zodResolver(schema),
   });
   const leaveScreen = useDiscardGuard(form.formState.isDirty);
 
   function calculateTargets(values: ProfileFormText): NutritionTargets {
-    const edits = schema.safeParse({ ...values, proteinTargetG: '', calorieTargetKcal: '' }).data;
+    const edits = parseValidProfileFields({ schema, values, defaultValues });
     const editedProfile = { ...profile, ...edits, proteinTargetG: null, calorieTargetKcal: null };
     return getNutritionTargets({ profile: editedProfile, latestWeightKg, today });
   }

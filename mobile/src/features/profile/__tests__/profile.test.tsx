@@ -48,6 +48,15 @@ describe('profile and goals', () => {
     await expectSavedProfile(app, { goalWeightKg: 80, proteinTargetG: null });
   });
 
+  it('keeps the target of the typed goal weight while another field is incomplete', async () => {
+    await renderProfile({ goalWeightKg: 60, proteinTargetG: 130 });
+
+    await enterText('Goal weight (kg)', '80');
+    await enterText(/^Birth year/, '19');
+
+    expect(screen.getByRole('button', { name: 'Use calculated 110 g' })).toBeOnTheScreen();
+  });
+
   it('shows the range of a refused target and saves nothing', async () => {
     const app = await renderProfile();
 
