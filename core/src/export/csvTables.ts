@@ -11,7 +11,7 @@ export type CsvTableName = (typeof CSV_TABLE_NAMES)[number];
 /** Returns every record of one type, in any order. */
 export type RecordReader = <Type extends RecordType>(type: Type) => RecordOfType<Type>[];
 
-interface CsvTable {
+export interface CsvTable {
   header: string[];
   rows: (string | number | null | undefined)[][];
 }

@@ -2,7 +2,12 @@ import Papa from 'papaparse';
 import type { Account } from '../api/index.ts';
 import { getDeviceDate } from '../dates/index.ts';
 import type { AccountRecords } from '../records/index.ts';
-import { CSV_TABLE_BUILDERS, type CsvTableName, type RecordReader } from './csvTables.ts';
+import {
+  CSV_TABLE_BUILDERS,
+  type CsvTable,
+  type CsvTableName,
+  type RecordReader,
+} from './csvTables.ts';
 
 export interface ExportFile {
   fileName: string;
@@ -15,20 +20,33 @@ const JSON_FORMAT_VERSION = 1;
 // Without it, Excel decodes the file with the system's legacy code page.
 const BYTE_ORDER_MARK = '\uFEFF';
 
-// papaparse's default pattern omits the full-width signs, and misses a cell with a line break.
-const FORMULA_PATTERN = /^[=+\-@＝＋－＠\t\r\n]/;
+// A spreadsheet can also start a cell after a semicolon, a tab or a line break, depending on its
+// locale. papaparse's `escapeFormulae` covers only the start of the text.
+const FORMULA_START_PATTERN = /(^|[;\t\r\n])(?=[=+\-@＝＋－＠])/g;
+const OTHER_DELIMITER_PATTERN = /[;\t]/;
+
+function formatCsv({ header, rows }: CsvTable): string {
+  const escapedRows = rows.map((row) =>
+    row.map((cell) =>
+      typeof cell === 'string' ? cell.replace(FORMULA_START_PATTERN, "$1'") : cell,
+    ),
+  );
+  return Papa.unparse([header, ...escapedRows], {
+    quotes: (cell: unknown) => OTHER_DELIMITER_PATTERN.test(String(cell)),
+  });
+}
 
 export function createCsvExport(input: {
   tableName: CsvTableName;
   listRecords: RecordReader;
   now: Date;
 }): ExportFile & { rowCount: number } {
-  const { header, rows } = CSV_TABLE_BUILDERS[input.tableName](input.listRecords);
+  const table = CSV_TABLE_BUILDERS[input.tableName](input.listRecords);
   return {
     fileName: `evenstep-${input.tableName}-${getDeviceDate(input.now)}.csv`,
     type: 'csv',
-    text: BYTE_ORDER_MARK + Papa.unparse([header, ...rows], { escapeFormulae: FORMULA_PATTERN }),
-    rowCount: rows.length,
+    text: BYTE_ORDER_MARK + formatCsv(table),
+    rowCount: table.rows.length,
   };
 }
 

@@ -67,7 +67,7 @@ describe('createCsvExport', () => {
     ]);
   });
 
-  it.each(['=1+1', '+1', '-2 kg', '@SUM(A1)', '=1+1\nsecond line', '＝1+1', '\t=1'])(
+  it.each(['=1+1', '+1', '-2 kg', '@SUM(A1)', '=1+1\nsecond line', '＝1+1'])(
     'prefixes the text %j with an apostrophe',
     (text) => {
       const symptom = [createSymptom({ type: 'other', customText: text, note: text })];
@@ -77,4 +77,16 @@ describe('createCsvExport', () => {
       ]);
     },
   );
+
+  it.each([
+    ['sore;=1+1', `"sore;'=1+1"`],
+    ['sore\t@SUM(A1)', `"sore\t'@SUM(A1)"`],
+    ['sore\r\n=1+1', `"sore\r\n'=1+1"`],
+    ['\t=1', `"\t'=1"`],
+    ['sore; tired', '"sore; tired"'],
+  ])('writes the note %j as %j, for a spreadsheet with other delimiters', (note, expectedCell) => {
+    const { text } = exportTable('side-effects', { symptom: [createSymptom({ note })] });
+
+    expect(text.split(',').at(-1)).toBe(expectedCell);
+  });
 });
