@@ -12,10 +12,6 @@ function startCrashlytics(): CrashReporter {
     require('@react-native-firebase/crashlytics');
   const crashlytics = getCrashlytics();
 
-  // `getCrashlytics` has installed a global handler that uploads `error.message` unchanged.
-  const reportUncaughtError = ErrorUtils.getGlobalHandler();
-  ErrorUtils.setGlobalHandler((error, isFatal) => reportUncaughtError(redactError(error), isFatal));
-
   return {
     recordError(error) {
       try {
@@ -27,16 +23,25 @@ function startCrashlytics(): CrashReporter {
   };
 }
 
+/** Crashlytics and the system's own crash report both upload an uncaught error's message. */
+function redactUncaughtErrors(): void {
+  const reportUncaughtError = ErrorUtils.getGlobalHandler();
+  ErrorUtils.setGlobalHandler((error, isFatal) => reportUncaughtError(redactError(error), isFatal));
+}
+
 /** Reports to Crashlytics, or to the device log when Firebase is absent or fails to start. */
 export function createNativeCrashReporter({
   hasFirebase,
 }: {
   hasFirebase: boolean;
 }): CrashReporter {
+  let crashReporter: CrashReporter = { recordError: logError };
   try {
-    if (hasFirebase) return startCrashlytics();
+    if (hasFirebase) crashReporter = startCrashlytics();
   } catch (error) {
     logError(error);
   }
-  return { recordError: logError };
+  // Must follow `startCrashlytics`, which installs a global handler of its own.
+  redactUncaughtErrors();
+  return crashReporter;
 }

@@ -64,6 +64,16 @@ describe('the native crash reporter', () => {
     );
   });
 
+  it('redacts an uncaught error in a build without Firebase', () => {
+    const systemHandler = jest.fn();
+    ErrorUtils.setGlobalHandler(systemHandler);
+    createNativeCrashReporter({ hasFirebase: false });
+
+    ErrorUtils.getGlobalHandler()(new RangeError('86.7 kg'), true);
+
+    expect(systemHandler.mock.lastCall[0].message).toBe('RangeError');
+  });
+
   it('writes to the device log in a build without Firebase', () => {
     createNativeCrashReporter({ hasFirebase: false }).recordError(new TypeError('86.7 kg'));
 
