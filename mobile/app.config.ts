@@ -67,7 +67,8 @@ const config: ExpoConfig = {
     'expo-apple-authentication',
     'expo-font',
     'expo-image',
-    'expo-localization',
+    // A right-to-left layout mirrors the body diagram's touch targets, but not its SVG drawing.
+    ['expo-localization', { supportsRTL: false }],
     'expo-sqlite',
     '@react-native-community/datetimepicker',
     ['expo-secure-store', { faceIDPermission: false }],

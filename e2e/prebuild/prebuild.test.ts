@@ -106,3 +106,10 @@ test("Health Connect's privacy intents open the privacy screen", () => {
 test('Android requires the API level of Health Connect', () => {
   expect(project.readFile('android/gradle.properties')).toContain('android.minSdkVersion=26');
 });
+
+test('neither platform mirrors the layout in a right-to-left language', () => {
+  expect(project.readFile(MANIFEST_PATH)).toContain('android:supportsRtl="false"');
+  expect(project.readFile('ios/Evenstep/Info.plist')).toMatch(
+    /ExpoLocalization_supportsRTL<\/key>\s*<false\/>/,
+  );
+});
