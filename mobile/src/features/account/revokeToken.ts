@@ -1,6 +1,6 @@
 import { AppState } from 'react-native';
 import type { ApiClient } from '../../services/network/apiClient.ts';
-import { ApiError } from '../../services/network/ApiError.ts';
+import { ApiError, isConnectionError } from '../../services/network/ApiError.ts';
 import type { Services } from '../../services/Services.ts';
 
 /**
@@ -17,9 +17,9 @@ export function revokeToken({ network, crashReporter }: Services, api: ApiClient
     try {
       await api.sendRequest({ method: 'POST', path: '/auth/sign-out' });
     } catch (error) {
-      if (!(error instanceof ApiError)) return crashReporter.recordError(error);
-      const isAlreadyRevoked = error.status === 401;
-      if (!isAlreadyRevoked) return;
+      if (isConnectionError(error)) return;
+      const isAlreadyRevoked = error instanceof ApiError && error.status === 401;
+      if (!isAlreadyRevoked) return crashReporter.recordError(error);
     }
     removeReconnectListener();
     appStateSubscription.remove();
