@@ -32,10 +32,11 @@ function listRemainingEvents(
 
   const [before, after] = splitAtStart(events, findFirstSchedule(history, medication.id)?.id);
   const previousStart = before.findLast((event) => event.kind === 'start');
-  if (previousStart) return [...before, ...replaceStarts(after, previousStart, isRemoved)];
-
-  // The previous medication was never tracked, so it has no schedule of its own to continue.
   const medicationId = previous.medication.id;
+  if (previousStart?.medicationId === medicationId)
+    return [...before, ...replaceStarts(after, previousStart, isRemoved)];
+
+  // The previous medication never had a dose due, so it has no schedule of its own to continue.
   return events.map((event) => (isRemoved(event) ? { ...event, medicationId } : event));
 }
 

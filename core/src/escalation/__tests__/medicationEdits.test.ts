@@ -1,5 +1,9 @@
 import { describe, expect, test } from 'vitest';
-import { createDoseLevel, createWeeklySchedule } from '../../../test/factories.ts';
+import {
+  createDoseLevel,
+  createMedication,
+  createWeeklySchedule,
+} from '../../../test/factories.ts';
 import { getPrescription } from '../../doseLogging/index.ts';
 import { calculateStreak, listPauses } from '../../doses/index.ts';
 import {
@@ -124,6 +128,25 @@ describe('removing a medication', () => {
 
     expect(removeSwitch(saveSwitch(untracked, '2026-12-01')).schedules).toMatchObject([
       { medicationId: 'medication-1', startDate: '2027-01-04' },
+    ]);
+  });
+
+  test('does not continue the schedule of a medication before the previous one', () => {
+    const start = { medicationId: 'third', startDate: '2027-01-20' };
+    const history = createHistory({
+      medications: ['medication-1', 'second', 'third'].map((id) => createMedication({ id })),
+      levels: [
+        createDoseLevel(),
+        createDoseLevel({ medicationId: 'second', startDate: '2027-01-19' }),
+        createDoseLevel(start),
+      ],
+      schedules: [createWeeklySchedule({ endDate: '2027-01-18' }), createWeeklySchedule(start)],
+    });
+    const writes = getMedicationRemovalWrites(history, listMedicationCourses(history)[2], 'keep');
+
+    expect(applyWrites(history, writes).schedules).toMatchObject([
+      { medicationId: 'medication-1' },
+      { medicationId: 'second' },
     ]);
   });
 
