@@ -53,10 +53,16 @@ export function createSimulatedNetwork(serverUrl: string): SimulatedNetwork {
         exchange.reject(
           new AxiosError(`Simulated fault: ${fault}`, undefined, config, null, errorResponse),
         );
+      } else if (response && response.status >= 400) {
+        exchange.reject(
+          new AxiosError(`HTTP ${response.status}`, undefined, config, null, response),
+        );
       } else if (response) {
         exchange.resolve(response);
       } else {
-        exchange.response = await axios.getAdapter('http')(config);
+        // A delayed push gets 409. Any other error status fails the simulation.
+        const validateStatus = (status: number): boolean => status < 300 || status === 409;
+        exchange.response = await axios.getAdapter('http')({ ...config, validateStatus });
         return;
       }
       exchanges.splice(exchanges.indexOf(exchange), 1);
