@@ -18,7 +18,7 @@ const VALUE_TICK_COUNT = 4;
 // Keeps a few hundred grams from filling the whole height.
 const MIN_PADDING_KG = 1.5;
 const PADDING_FRACTION = 0.1;
-const MAX_CONNECTED_DAYS = 21;
+export const MAX_CONNECTED_DAYS = 21;
 const MIN_DOT_SPACING = 8;
 
 interface WeightPoint {

@@ -4,7 +4,7 @@ import type { Rectangle, TimeScale } from '../../charts/index.ts';
 import { countDaysBetween } from '../../dates/index.ts';
 import { formatSignedNumber, roundNumber } from '../../numbers/index.ts';
 import type { UnitSystem } from '../../records/index.ts';
-import { formatWeightValue, type DatedWeight } from '../../weight/index.ts';
+import { formatWeightValue, MAX_CONNECTED_DAYS, type DatedWeight } from '../../weight/index.ts';
 import type { WeightSection } from '../data/weightSection.ts';
 import { formatWithKilograms } from '../formatValues.ts';
 import { markup, type Markup } from '../layout/markup.ts';
@@ -22,7 +22,6 @@ const PADDING = { top: 25, bottom: 8 };
 const GRID_STEP_PERCENT = 5;
 const MIN_GRID_SPACING = 20;
 const MAX_DOT_COUNT = 120;
-const MAX_SOLID_GAP_DAYS = 21;
 
 /** Returns the multiples of 5%, or of a larger step, that enclose `percents`. Ascending. */
 function listGridPercents(percents: number[], height: number): number[] {
@@ -42,7 +41,7 @@ function renderSeries(
   const paths = { solid: '', dashed: '' };
   for (const [previous, next] of pairs(entries)) {
     const kind =
-      countDaysBetween(previous.date, next.date) > MAX_SOLID_GAP_DAYS ? 'dashed' : 'solid';
+      countDaysBetween(previous.date, next.date) > MAX_CONNECTED_DAYS ? 'dashed' : 'solid';
     paths[kind] += `M${getPoint(previous)}L${getPoint(next)}`;
   }
   const dots = (entries.length <= MAX_DOT_COUNT ? entries : entries.slice(-1))
