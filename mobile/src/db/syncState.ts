@@ -6,15 +6,13 @@ import {
   type RecordOfType,
   type RecordType,
 } from '@evenstep/core';
-import { and, eq, inArray, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
+import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 import type { Database } from '../services/databaseFiles/DatabaseFiles.ts';
 import { cacheStatement } from './cacheStatement.ts';
 import { RECORD_TABLES } from './recordTables.ts';
 import { tombstones } from './schema/local.ts';
 import { IS_UNSYNCED } from './schema/recordTable.ts';
-
-// Keeps a statement below SQLite's limit of 32,766 parameters.
-const MAX_ROWS_PER_STATEMENT = 500;
 
 export interface SyncState {
   updatedAt: Instant;
@@ -33,22 +31,31 @@ export function getRecordKey({ type, id }: RecordReference): string {
   return `${type}/${id}`;
 }
 
-function splitIntoBatches<Item extends RecordReference>(
+function groupByType<Item extends RecordReference>(
   items: Item[],
-): { type: RecordType; batch: Item[]; ids: string[] }[] {
+): { type: RecordType; group: Item[]; ids: string[] }[] {
   return RECORD_TYPES.flatMap((type) => {
-    const remainingItems = items.filter((item) => item.type === type);
-    const batches = [];
-    while (remainingItems.length > 0) {
-      const batch = remainingItems.splice(0, MAX_ROWS_PER_STATEMENT);
-      batches.push({ type, batch, ids: batch.map(({ id }) => id) });
-    }
-    return batches;
+    const group = items.filter((item) => item.type === type);
+    return group.length > 0 ? { type, group, ids: group.map(({ id }) => id) } : [];
   });
 }
 
+/** Binds `ids` as one value, so that the connection reuses the statement for any number of them. */
+function matchIds(column: SQLiteColumn, ids: string[]): SQL {
+  return sql`${column} in (select value from json_each(${JSON.stringify(ids)}))`;
+}
+
 function matchTombstones(type: RecordType, ids: string[]): SQL | undefined {
-  return and(eq(tombstones.recordType, type), inArray(tombstones.id, ids));
+  return and(eq(tombstones.recordType, type), matchIds(tombstones.id, ids));
+}
+
+function insertRows(database: Database, table: SQLiteTable, rows: Record<string, unknown>[]): void {
+  if (rows.length === 0) return;
+  const columnNames = Object.keys(getTableColumns(table));
+  const placeholders = Object.fromEntries(columnNames.map((name) => [name, sql.placeholder(name)]));
+  const nullRow = Object.fromEntries(columnNames.map((name) => [name, null]));
+  const statement = database.insert(table).values(placeholders).prepare();
+  for (const row of rows) statement.run({ ...nullRow, ...row });
 }
 
 /** Returns the state of each stored record or tombstone among `references`, by record key. */
@@ -57,10 +64,10 @@ export function readSyncStates(
   references: RecordReference[],
 ): Map<string, SyncState> {
   const states = new Map<string, SyncState>();
-  for (const { type, ids } of splitIntoBatches(references)) {
+  for (const { type, ids } of groupByType(references)) {
     const table = RECORD_TABLES[type];
     const rows = [
-      ...database.select().from(table).where(inArray(table.id, ids)).all(),
+      ...database.select().from(table).where(matchIds(table.id, ids)).all(),
       ...database.select().from(tombstones).where(matchTombstones(type, ids)).all(),
     ];
     for (const row of rows) states.set(getRecordKey({ type, id: row.id }), row);
@@ -75,19 +82,19 @@ export function storeChanges(
   { isPending }: { isPending: boolean },
 ): void {
   const lastChangeByKey = new Map(changes.map((change) => [getRecordKey(change), change]));
-  for (const { type, batch, ids } of splitIntoBatches([...lastChangeByKey.values()])) {
+  for (const { type, group, ids } of groupByType([...lastChangeByKey.values()])) {
     const table = RECORD_TABLES[type];
-    database.delete(table).where(inArray(table.id, ids)).run();
+    database.delete(table).where(matchIds(table.id, ids)).run();
     database.delete(tombstones).where(matchTombstones(type, ids)).run();
 
-    const recordRows = batch.flatMap(({ id, updatedAt, fields }) =>
+    const recordRows = group.flatMap(({ id, updatedAt, fields }) =>
       fields ? { ...fields, id, updatedAt, isPending } : [],
     );
-    const tombstoneRows = batch.flatMap(({ id, updatedAt, fields }) =>
+    const tombstoneRows = group.flatMap(({ id, updatedAt, fields }) =>
       fields ? [] : { recordType: type, id, updatedAt, isPending },
     );
-    if (recordRows.length > 0) database.insert(table).values(recordRows).run();
-    if (tombstoneRows.length > 0) database.insert(tombstones).values(tombstoneRows).run();
+    insertRows(database, table, recordRows);
+    insertRows(database, tombstones, tombstoneRows);
   }
 }
 
