@@ -3,8 +3,8 @@ import { ApiError } from '../services/network/ApiError.ts';
 const FIRST_RETRY_DELAY_MS = 2000;
 const MAX_RETRY_DELAY_MS = 5 * 60_000;
 
-// 401 ends the session, and 408 and 429 are temporary. None of them is about the pushed records.
-const NON_REJECTING_STATUSES = [401, 408, 429];
+// These statuses are about the session, the push number or the timing, not the pushed records.
+const NON_REJECTING_STATUSES = [401, 408, 409, 429];
 
 /** Returns an exponential delay with jitter. `randomFraction` is in the range 0 to 1. */
 export function calculateRetryDelayMs(attemptCount: number, randomFraction: number): number {

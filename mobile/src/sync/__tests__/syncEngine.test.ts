@@ -209,17 +209,20 @@ describe('failures', () => {
     expect(await phone.remote.listRecords('doseLog')).toMatchObject([{ id: 'valid' }]);
   });
 
-  it.each([401, 408, 429, 500, 503])('keeps a record pending after status %i', async (status) => {
-    const phone = await createPhone();
-    phone.network.stubRoute('POST /sync', () => ({ status }));
-    phone.saveDose();
+  it.each([401, 408, 409, 429, 500, 503])(
+    'keeps a record pending after status %i',
+    async (status) => {
+      const phone = await createPhone();
+      phone.network.stubRoute('POST /sync', () => ({ status }));
+      phone.saveDose();
 
-    await phone.requestSync();
+      await phone.requestSync();
 
-    expect(listUnsyncedChanges(phone.database)).toMatchObject([
-      { isPending: true, rejectionReason: null },
-    ]);
-  });
+      expect(listUnsyncedChanges(phone.database)).toMatchObject([
+        { isPending: true, rejectionReason: null },
+      ]);
+    },
+  );
 
   it('syncs a record that a 404 marked as rejected once it is retried', async () => {
     const phone = await createPhone();
