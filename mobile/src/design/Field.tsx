@@ -1,10 +1,11 @@
 import { use, useEffect, useRef, type PropsWithChildren, type ReactNode } from 'react';
 import { View, type ViewStyle } from 'react-native';
 import { Caption } from './AppText.tsx';
-import { ScrollToFieldContext, type ViewElement } from './ScrollContent.tsx';
+import { FieldScrollerContext } from './ScrollContent.tsx';
 import { RADIUS, SPACING } from './tokens.ts';
 import { useAnnouncement } from './useAnnouncement.ts';
 import { useColors } from './useColors.ts';
+import type { ViewElement } from './useFormScroll.ts';
 
 export interface FieldProps {
   label: string;
@@ -12,16 +13,27 @@ export interface FieldProps {
   error?: string | null;
 }
 
-/** Puts a label above a control, and its hint or error below it. */
-export function Field({ label, hint, error, children }: PropsWithChildren<FieldProps>): ReactNode {
+/** Puts a label above a control, and its hint or error below it. `isActive` keeps it in view. */
+export function Field({
+  label,
+  hint,
+  error,
+  isActive,
+  children,
+}: PropsWithChildren<FieldProps & { isActive?: boolean }>): ReactNode {
   const fieldRef = useRef<ViewElement>(null);
-  const scrollToField = use(ScrollToFieldContext);
+  const scroller = use(FieldScrollerContext);
   const hasError = Boolean(error);
   useAnnouncement(error);
 
   useEffect(() => {
-    if (hasError && fieldRef.current) scrollToField?.(fieldRef.current);
-  }, [hasError, scrollToField]);
+    if (hasError && fieldRef.current) scroller?.scrollToError(fieldRef.current);
+  }, [hasError, scroller]);
+
+  useEffect(() => {
+    if (!isActive || !fieldRef.current) return;
+    return scroller?.registerActiveField(fieldRef.current);
+  }, [isActive, scroller]);
 
   return (
     <View ref={fieldRef} collapsable={false} style={{ gap: SPACING.sm }}>

@@ -1,9 +1,10 @@
-import { useRef, type ComponentRef, type PropsWithChildren, type ReactNode } from 'react';
+import { type ComponentRef, type PropsWithChildren, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ScrollContent } from './ScrollContent.tsx';
 import { SPACING } from './tokens.ts';
 import { useColors } from './useColors.ts';
+import { useFormScroll } from './useFormScroll.ts';
 
 export interface ScreenProps extends PropsWithChildren {
   header?: ReactNode;
@@ -24,7 +25,7 @@ export function Screen({
 }: ScreenProps): ReactNode {
   const colors = useColors();
   const insets = useSafeAreaInsets();
-  const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
+  const { scrollViewProps, contentProps } = useFormScroll<ComponentRef<typeof ScrollView>>();
   const insetStyle = { paddingTop: insets.top, paddingBottom: hasTabBar ? 0 : insets.bottom };
   return (
     <View style={[styles.fill, insetStyle, { backgroundColor: colors.background }]}>
@@ -33,11 +34,10 @@ export function Screen({
         {isScrollable ? (
           <ScrollView
             style={styles.fill}
-            ref={scrollViewRef}
             contentContainerStyle={{ flexGrow: 1 }}
-            keyboardShouldPersistTaps="handled"
+            {...scrollViewProps}
           >
-            <ScrollContent scrollViewRef={scrollViewRef} style={styles.content}>
+            <ScrollContent {...contentProps} style={styles.content}>
               {children}
             </ScrollContent>
           </ScrollView>

@@ -4,7 +4,7 @@ import BottomSheet, {
   type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
-import { useRef, type PropsWithChildren, type ReactNode } from 'react';
+import { type PropsWithChildren, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -14,6 +14,7 @@ import { IconButton } from './IconButton.tsx';
 import { ScrollContent } from './ScrollContent.tsx';
 import { RADIUS, SPACING } from './tokens.ts';
 import { useColors } from './useColors.ts';
+import { useFormScroll } from './useFormScroll.ts';
 
 interface SheetProps extends PropsWithChildren {
   title: string;
@@ -29,7 +30,7 @@ function SheetBackground({ style }: BottomSheetBackgroundProps): ReactNode {
 export function Sheet({ title, canSwipeToClose, onClose, children }: SheetProps): ReactNode {
   const colors = useColors();
   const insets = useSafeAreaInsets();
-  const scrollViewRef = useRef<BottomSheetScrollViewMethods>(null);
+  const { scrollViewProps, contentProps } = useFormScroll<BottomSheetScrollViewMethods>();
   return (
     <GestureHandlerRootView
       accessibilityViewIsModal
@@ -41,14 +42,17 @@ export function Sheet({ title, canSwipeToClose, onClose, children }: SheetProps)
         accessible={false}
         topInset={insets.top + SPACING.sm}
         enablePanDownToClose={canSwipeToClose}
+        // The content pan gesture would take the drags of the iOS time picker.
+        enableContentPanningGesture={false}
         keyboardBlurBehavior="restore"
         backgroundComponent={SheetBackground}
+        handleStyle={styles.handle}
         handleIndicatorStyle={{ backgroundColor: colors.border }}
         onClose={onClose}
       >
-        <BottomSheetScrollView ref={scrollViewRef} keyboardShouldPersistTaps="handled">
+        <BottomSheetScrollView {...scrollViewProps}>
           <ScrollContent
-            scrollViewRef={scrollViewRef}
+            {...contentProps}
             style={[styles.content, { paddingBottom: insets.bottom + SPACING.md }]}
           >
             <Row justify="space-between" style={styles.header}>
@@ -71,6 +75,7 @@ const styles = StyleSheet.create({
     borderTopRightRadius: RADIUS.card,
     pointerEvents: 'none',
   },
+  handle: { paddingVertical: SPACING.md },
   header: { marginRight: -SPACING.sm, marginVertical: -SPACING.sm },
   content: { paddingHorizontal: SPACING.md, paddingTop: SPACING.sm, gap: SPACING.md },
 });

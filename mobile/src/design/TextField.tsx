@@ -31,6 +31,7 @@ export function TextField({ label, hint, error, unit, ...inputProps }: TextField
   const boxStyle = useInputBoxStyle({ hasError: Boolean(error), isActive: isFocused });
   const input = createElement(use(TextInputContext), {
     'aria-label': unit ? `${label} (${unit})` : label,
+    maxFontSizeMultiplier: 2,
     placeholderTextColor: colors.mutedText,
     style: [styles.input, inputProps.multiline && styles.multiline, { color: colors.text }],
     ...inputProps,
@@ -39,7 +40,7 @@ export function TextField({ label, hint, error, unit, ...inputProps }: TextField
   });
 
   return (
-    <Field label={label} hint={hint} error={error}>
+    <Field label={label} hint={hint} error={error} isActive={isFocused}>
       <View style={boxStyle}>
         {input}
         {unit ? (

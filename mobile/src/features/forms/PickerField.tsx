@@ -37,7 +37,7 @@ export function PickerField({
   }
 
   return (
-    <Field label={label} hint={hint} error={error}>
+    <Field label={label} hint={hint} error={error} isActive={isOpen}>
       <Touchable
         label={`${label}, ${valueText}`}
         aria-expanded={isOpen}
