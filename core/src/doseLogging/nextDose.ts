@@ -1,4 +1,4 @@
-import { getLocalDate, type LocalDate } from '../dates/index.ts';
+import { getLocalDate, MS_PER_MINUTE, type LocalDate } from '../dates/index.ts';
 import {
   findLatestDoseLog,
   findPauseOnDate,
@@ -9,6 +9,8 @@ import {
 } from '../doses/index.ts';
 import type { DoseLog, InjectionSite, Medication } from '../records/index.ts';
 import { getPrescription, type Prescription, type Treatment } from './treatment.ts';
+
+const NIGHT_LOG_DISPLAY_DURATION_MS = 3 * 60 * MS_PER_MINUTE;
 
 export type NextDoseState = 'upcoming' | 'due' | 'overdue' | 'paused' | 'unscheduled';
 
@@ -82,4 +84,14 @@ export function getNextDose(context: NextDoseContext, today: LocalDate): NextDos
     todayLog: lastLogDate !== null && lastLogDate >= today ? lastLog : null,
     pause,
   };
+}
+
+/**
+ * Returns the log that Today shows instead of the next dose. A log before 03:00 can count for
+ * yesterday and leave a dose due; it is then shown for 3 hours, so that no second dose is prompted.
+ */
+export function findDisplayedDoseLog({ todayLog, state }: NextDose, now: Date): DoseLog | null {
+  if (!todayLog || state !== 'due') return todayLog;
+  const ageMs = now.getTime() - Date.parse(todayLog.takenAt);
+  return ageMs < NIGHT_LOG_DISPLAY_DURATION_MS ? todayLog : null;
 }

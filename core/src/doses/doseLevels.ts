@@ -1,5 +1,5 @@
 import type { LocalDate } from '../dates/index.ts';
-import type { DoseLevel, Medication } from '../records/index.ts';
+import type { DoseLevel } from '../records/index.ts';
 import { compareStrings } from './sorting.ts';
 
 /** Returns one level for each start date, oldest first. On a shared date the later edit applies. */
@@ -21,14 +21,4 @@ export function findLevelInForce(input: {
 }): DoseLevel | null {
   const levels = listEffectiveLevels(input.levels);
   return levels.findLast((level) => level.startDate <= input.date) ?? levels[0] ?? null;
-}
-
-/** Returns the medication of the level in force on `date`. */
-export function findActiveMedication(input: {
-  medications: readonly Medication[];
-  levels: readonly DoseLevel[];
-  date: LocalDate;
-}): Medication | null {
-  const level = findLevelInForce(input);
-  return input.medications.find((medication) => medication.id === level?.medicationId) ?? null;
 }

@@ -3,11 +3,9 @@ import {
   createDailySchedule,
   createDoseLevel,
   createIntervalSchedule,
-  createMedication,
   createWeeklySchedule,
 } from '../../../test/factories.ts';
 import {
-  findActiveMedication,
   findLevelInForce,
   findPauseOnDate,
   findScheduleInForce,
@@ -87,13 +85,12 @@ describe('levels', () => {
   });
 
   test('of two levels on one date, the later edit decides the active medication', () => {
-    const medications = [createMedication(), createMedication({ id: 'a-tablet' })];
     const laterEdit = createDoseLevel({
       medicationId: 'a-tablet',
       startDate: '2026-06-29',
       updatedAt: '2026-06-28T00:00:00.000Z',
     });
-    const input = { medications, levels: [laterEdit, ...levels], date: '2026-06-29' };
-    expect(findActiveMedication(input)?.id).toBe('a-tablet');
+    const input = { levels: [laterEdit, ...levels], date: '2026-06-29' };
+    expect(findLevelInForce(input)?.medicationId).toBe('a-tablet');
   });
 });

@@ -64,8 +64,8 @@ export function BodyFigure({ getMarker, onSelect }: BodyFigureProps): ReactNode 
     ...MARKER_POSITIONS[site],
   }));
   return (
-    <View aria-hidden>
-      <Svg width={WIDTH} height={HEIGHT}>
+    <View aria-hidden style={styles.figure}>
+      <Svg width="100%" height={HEIGHT} viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>
         <G fill={colors.border}>
           <Circle cx={WIDTH / 2} cy={18} r={16} />
           <Path d={HALF_BODY_PATH} />
@@ -85,7 +85,7 @@ export function BodyFigure({ getMarker, onSelect }: BodyFigureProps): ReactNode 
             onPress={() => onSelect(site)}
             style={[
               styles.target,
-              { left: x < WIDTH / 2 ? 0 : WIDTH / 2, top: y - MIN_TOUCH_SIZE / 3 },
+              { left: x < WIDTH / 2 ? 0 : '50%', top: y - MIN_TOUCH_SIZE / 3 },
             ]}
           />
         ))}
@@ -94,5 +94,6 @@ export function BodyFigure({ getMarker, onSelect }: BodyFigureProps): ReactNode 
 }
 
 const styles = StyleSheet.create({
-  target: { position: 'absolute', width: WIDTH / 2, height: MIN_TOUCH_SIZE },
+  figure: { width: WIDTH, flexShrink: 1 },
+  target: { position: 'absolute', width: '50%', height: MIN_TOUCH_SIZE },
 });

@@ -1,50 +1,36 @@
-import { toDeleteWrite, type NextDose } from '@evenstep/core';
-import { useState, type ReactNode } from 'react';
-import { useDialogs } from '../../services/dialogs/useDialogs.ts';
-import { useWriteRecords } from '../session/index.ts';
+import { findDisplayedDoseLog, type NextDose } from '@evenstep/core';
+import { useRef, useState, type ReactNode } from 'react';
+import { useServices } from '../../services/ServicesContext.ts';
 import { useForegroundListener } from '../time/index.ts';
 import { LoggedDoseCard } from './LoggedDoseCard.tsx';
 import { NextDoseCard } from './NextDoseCard.tsx';
 import { PausedDoseCard } from './PausedDoseCard.tsx';
 import { useOneTapDose } from './useOneTapDose.ts';
+import { useUndoDose } from './useUndoDose.ts';
 
 // With wrapped text, Undo can move under the finger. The second tap of a double tap is ignored.
 const UNDO_DELAY_MS = 400;
 
 export function DoseCard({ nextDose }: { nextDose: NextDose }): ReactNode {
-  const dialogs = useDialogs();
-  const writeRecords = useWriteRecords();
+  const { getNow } = useServices();
   const logCurrentDose = useOneTapDose();
-  const [lastTap, setLastTap] = useState<{ logId: string; timeMs: number } | null>(null);
-  useForegroundListener(() => setLastTap(null));
+  const undoDose = useUndoDose();
+  const tapTimeMsRef = useRef(-Infinity);
+  const [foregroundTime, setForegroundTime] = useState(getNow);
+  useForegroundListener(() => setForegroundTime(getNow()));
 
-  async function logDose(): Promise<void> {
-    const logId = await logCurrentDose();
-    if (logId) setLastTap({ logId, timeMs: performance.now() });
+  async function handleLogPress(): Promise<void> {
+    tapTimeMsRef.current = performance.now();
+    await logCurrentDose();
   }
 
-  async function undoDose(logId: string): Promise<void> {
-    const isFromLastTap = lastTap?.logId === logId;
-    if (isFromLastTap && performance.now() - lastTap.timeMs < UNDO_DELAY_MS) return;
-
-    const isConfirmed =
-      isFromLastTap ||
-      (await dialogs.confirmAction({
-        title: 'Remove today’s dose?',
-        message: 'It will be removed from your history, charts and reports.',
-        confirmLabel: 'Remove',
-        isDestructive: true,
-      }));
-    if (isConfirmed) writeRecords([toDeleteWrite('doseLog', logId)]);
+  async function handleUndoPress(logId: string): Promise<void> {
+    if (performance.now() - tapTimeMsRef.current >= UNDO_DELAY_MS) await undoDose(logId);
   }
 
-  // A log made before 03:00 can count for yesterday and leave today's dose due.
-  const { todayLog, pause, state } = nextDose;
-  if (todayLog && (state !== 'due' || lastTap?.logId === todayLog.id)) {
-    return (
-      <LoggedDoseCard log={todayLog} nextDose={nextDose} onUndo={() => undoDose(todayLog.id)} />
-    );
-  }
-  if (pause) return <PausedDoseCard pause={pause} nextDose={nextDose} />;
-  return <NextDoseCard nextDose={nextDose} onLogDose={logDose} />;
+  const log = findDisplayedDoseLog(nextDose, foregroundTime);
+  if (log)
+    return <LoggedDoseCard log={log} nextDose={nextDose} onUndo={() => handleUndoPress(log.id)} />;
+  if (nextDose.pause) return <PausedDoseCard pause={nextDose.pause} nextDose={nextDose} />;
+  return <NextDoseCard nextDose={nextDose} onLogDose={handleLogPress} />;
 }

@@ -67,7 +67,7 @@ export function LoggedDoseCard({ log, nextDose, onUndo }: LoggedDoseCardProps): 
           <AppText>
             Next dose:{' '}
             <AppText variant="bodyStrong">
-              {nextDose.date ? formatDate(nextDose.date, 'longWeekday') : 'none scheduled'}
+              {nextDose.date ? formatDate(nextDose.date, 'shortWeekday') : 'none scheduled'}
             </AppText>
           </AppText>
         </Row>

@@ -3,14 +3,25 @@ import {
   formatDose,
   formatRelativeDays,
   getLocalDate,
+  getLocalTime,
   INJECTION_SITE_LABELS,
+  type DoseLog,
   type LocalDate,
   type NextDose,
 } from '@evenstep/core';
 import Pill from 'lucide-react-native/icons/pill';
 import Syringe from 'lucide-react-native/icons/syringe';
 import type { ReactNode } from 'react';
-import { AppText, Button, Caption, Card, CardHeader, Column } from '../../design/index.ts';
+import {
+  AppText,
+  Button,
+  Caption,
+  Card,
+  CardHeader,
+  Column,
+  Row,
+  SPACING,
+} from '../../design/index.ts';
 import { useTimeFormat, useToday } from '../time/index.ts';
 import { DoseHeadline } from './DoseHeadline.tsx';
 import { NewLevelBanner } from './NewLevelBanner.tsx';
@@ -20,6 +31,23 @@ function formatTitle({ state, date }: NextDose, today: LocalDate): string {
   if (date === null) return 'No dose scheduled';
   if (state === 'upcoming') return `Next dose ${formatRelativeDays(date, today)}`;
   return state === 'due' ? 'Dose due today' : `Dose was due ${formatRelativeDays(date, today)}`;
+}
+
+function LastDoseCaption({ log }: { log: DoseLog | null }): ReactNode {
+  const today = useToday();
+  const { formatClockTime } = useTimeFormat();
+  if (!log) return <Caption>Log your first dose here</Caption>;
+
+  const date = getLocalDate(log.takenAt, log.utcOffsetMinutes);
+  if (date < today) return <Caption>Last dose {formatRelativeDays(date, today)}</Caption>;
+
+  const time = formatClockTime(getLocalTime(log.takenAt, log.utcOffsetMinutes));
+  return (
+    <Caption>
+      Last dose {formatRelativeDays(date, today)} at {time}
+      {date === today && ', counted for yesterday'}
+    </Caption>
+  );
 }
 
 export function NextDoseCard({
@@ -37,9 +65,6 @@ export function NextDoseCard({
     state === 'due'
       ? formatClockTime(current.medication.reminderTime)
       : date && formatDate(date, 'shortWeekday');
-  const lastDoseText = lastLog
-    ? `Last dose ${formatRelativeDays(getLocalDate(lastLog.takenAt, lastLog.utcOffsetMinutes), today)}`
-    : 'Log your first dose here';
   // A tap today saves today's level, so the button names it when the next dose is at another one.
   const logLabel =
     current.level.id === next.level.id
@@ -57,18 +82,17 @@ export function NextDoseCard({
       />
       <Column gap="xs">
         <DoseHeadline amountMg={next.level.amountMg} detail={next.medication.name} />
-        <Caption>
+        <Row wrap justify="space-between" style={{ rowGap: 0 }}>
           {suggestedSite && (
-            <>
+            <Caption>
               Suggested site:{' '}
               <AppText variant="captionStrong">{INJECTION_SITE_LABELS[suggestedSite]}</AppText>
-              {' · '}
-            </>
+            </Caption>
           )}
-          {lastDoseText}
-        </Caption>
+          <LastDoseCaption log={lastLog} />
+        </Row>
       </Column>
-      <Column gap="none" style={{ marginBottom: -8 }}>
+      <Column gap="none" style={{ marginBottom: -SPACING.sm }}>
         <Button
           label={logLabel}
           variant={state === 'upcoming' ? 'outlined' : 'filled'}

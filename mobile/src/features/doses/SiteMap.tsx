@@ -16,8 +16,9 @@ import { BodyFigure, type SiteMarker } from './BodyFigure.tsx';
 const LEFT_SITES = ['arm_left', 'abdomen_left', 'thigh_left'] as const;
 const RIGHT_SITES = ['arm_right', 'abdomen_right', 'thigh_right'] as const;
 
-// Above this text scale the tiles need the figure's width.
-const MAX_FONT_SCALE_WITH_FIGURE = 1.35;
+// Both widths are multiplied by the font scale.
+const MIN_TILE_WIDTH = 91;
+const MIN_WINDOW_WIDTH_WITH_FIGURE = 300;
 
 interface SiteMapProps {
   getMarker: (site: InjectionSite) => SiteMarker;
@@ -75,35 +76,40 @@ function SiteTile({
   );
 }
 
+/** The figure shrinks to the width that the tiles leave, and is omitted for large text. */
 export function SiteMap(props: SiteMapProps): ReactNode {
-  const { fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
+  const hasFigure = width >= MIN_WINDOW_WIDTH_WITH_FIGURE * fontScale;
+
+  function renderTiles(sites: readonly InjectionSite[]): ReactNode {
+    return (
+      <Column
+        grow={!hasFigure}
+        style={hasFigure && { flexGrow: 1, width: MIN_TILE_WIDTH * fontScale }}
+      >
+        {sites.map((site) => (
+          <SiteTile key={site} site={site} {...props} />
+        ))}
+      </Column>
+    );
+  }
+
   return (
     <Row gap="xs" align="flex-start">
-      <Column grow style={styles.tiles}>
-        {LEFT_SITES.map((site) => (
-          <SiteTile key={site} site={site} {...props} />
-        ))}
-      </Column>
-      {fontScale <= MAX_FONT_SCALE_WITH_FIGURE && (
-        <BodyFigure getMarker={props.getMarker} onSelect={props.onSelect} />
-      )}
-      <Column grow style={styles.tiles}>
-        {RIGHT_SITES.map((site) => (
-          <SiteTile key={site} site={site} {...props} />
-        ))}
-      </Column>
+      {renderTiles(LEFT_SITES)}
+      {hasFigure && <BodyFigure getMarker={props.getMarker} onSelect={props.onSelect} />}
+      {renderTiles(RIGHT_SITES)}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  tiles: { paddingTop: SPACING.md },
   tile: {
-    minHeight: 56,
+    // Fits three lines, so that the rows of both columns stay aligned.
+    minHeight: 72,
     justifyContent: 'center',
-    paddingVertical: SPACING.sm,
-    paddingLeft: SPACING.sm,
-    paddingRight: 2,
+    padding: SPACING.sm,
+    paddingRight: SPACING.xs,
     borderRadius: RADIUS.banner,
     borderWidth: 1,
   },

@@ -13,6 +13,7 @@ import { useDialogs } from '../../services/dialogs/useDialogs.ts';
 import { useServices } from '../../services/ServicesContext.ts';
 import { useSession, useWriteRecords } from '../session/index.ts';
 import { useTimeFormat } from '../time/index.ts';
+import { newDoseLogStore } from './newDoseLogStore.ts';
 
 export type UnsavedDoseLog = Omit<DoseLog, 'updatedAt'>;
 
@@ -25,7 +26,7 @@ interface DoseLogWriter {
 /** The steps that one-tap logging and the dose sheet share. */
 export function useDoseLogWriter(): DoseLogWriter {
   const { database } = useSession();
-  const { crashReporter } = useServices();
+  const { crashReporter, getNow } = useServices();
   const dialogs = useDialogs();
   const writeRecords = useWriteRecords();
   const { formatDayAndTime } = useTimeFormat();
@@ -47,7 +48,12 @@ export function useDoseLogWriter(): DoseLogWriter {
       });
     },
     saveDoseLog(log, additionalWrites = []) {
+      const isNewLog = findRecord(database, 'doseLog', log.id) === null;
       if (!writeRecords([toSaveWrite('doseLog', log), ...additionalWrites])) return false;
+
+      newDoseLogStore.setState({
+        newLog: isNewLog ? { id: log.id, savedAtMs: getNow().getTime() } : null,
+      });
       notificationAsync(NotificationFeedbackType.Success).catch(crashReporter.recordError);
       AccessibilityInfo.announceForAccessibility(`Dose logged: ${formatDose(log.amountMg)}`);
       return true;
