@@ -1,11 +1,11 @@
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import type { ReactNode } from 'react';
-import { Banner, Button, Column, EmptyState, ProgressBar, Screen } from '../../design/index.ts';
-import { useAuth, useSession, useSyncStatus } from '../session/index.ts';
+import { Banner, Column, EmptyState, ProgressBar, Screen } from '../../design/index.ts';
+import { SignOutButton } from '../account/SignOutButton.tsx';
+import { useSession, useSyncStatus } from '../session/index.ts';
 
 export function FirstSyncScreen(): ReactNode {
   const { syncEngine } = useSession();
-  const eraseSession = useAuth((state) => state.eraseSession);
   const pullProgress = useSyncStatus((status) => status.pullProgress);
   const errorMessage = useSyncStatus((status) => (status.isSyncing ? null : status.errorMessage));
 
@@ -23,7 +23,7 @@ export function FirstSyncScreen(): ReactNode {
           message={errorMessage}
           action={{ label: 'Try again', onPress: syncEngine.requestSync }}
         />
-        {errorMessage ? <Button variant="text" label="Sign out" onPress={eraseSession} /> : null}
+        {errorMessage ? <SignOutButton /> : null}
       </Column>
     </Screen>
   );
