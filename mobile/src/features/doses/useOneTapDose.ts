@@ -8,8 +8,11 @@ import { useDoseLogWriter } from './useDoseLogWriter.ts';
 
 const DOUBLE_TAP_INTERVAL_MS = 2000;
 
-/** Returns the function that logs the current dose now, at the suggested site. */
-export function useOneTapDose(): () => Promise<void> {
+/**
+ * Returns the function that logs the current dose now, at the suggested site. It resolves to the
+ * new log's id, or to null when nothing was saved.
+ */
+export function useOneTapDose(): () => Promise<string | null> {
   const { database } = useSession();
   const { getNow } = useServices();
   const { confirmRepeatedDose, saveDoseLog } = useDoseLogWriter();
@@ -21,12 +24,12 @@ export function useOneTapDose(): () => Promise<void> {
     const wasJustLogged = context.doseLogs.some(
       ({ takenAt }) => Math.abs(now.getTime() - Date.parse(takenAt)) < DOUBLE_TAP_INTERVAL_MS,
     );
-    if (isRunningRef.current || wasJustLogged) return;
+    if (isRunningRef.current || wasJustLogged) return null;
 
     isRunningRef.current = true;
     try {
       const log = { id: randomUUID(), ...createDefaultDoseLog(context, now) };
-      if (await confirmRepeatedDose(log)) saveDoseLog(log);
+      return (await confirmRepeatedDose(log)) && saveDoseLog(log) ? log.id : null;
     } finally {
       isRunningRef.current = false;
     }
