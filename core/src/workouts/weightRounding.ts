@@ -1,6 +1,7 @@
 import { roundNumber } from '../numbers/index.ts';
 import type { UnitSystem } from '../records/index.ts';
 import { fromKilograms, toKilograms } from '../weight/index.ts';
+import { toLiftedWeight } from './workoutLabels.ts';
 
 const MIN_LOADABLE_POUNDS = 1;
 
@@ -9,7 +10,7 @@ export function roundToStep(value: number, step: number): number {
 }
 
 function wasEnteredInPounds(weightKg: number): boolean {
-  const pounds = roundNumber(fromKilograms(weightKg, 'imperial'), 1);
+  const pounds = toLiftedWeight(weightKg, 'imperial');
   return weightKg % 0.25 !== 0 && toKilograms(pounds, 'imperial') === weightKg;
 }
 

@@ -29,9 +29,11 @@ export function formatWorkoutTitle(day: number, exercises: { exerciseId: string 
   return `${new Set(regions).size === 1 ? regions[0] : 'Full body'} ${DAY_LETTERS[day - 1]}`;
 }
 
-/** Converts to the user's unit. Kilograms keep two decimals for the 1.25 kg increment. */
+/** Converts to the user's unit. Two decimals are kept for the 1.25 kg and 1.25 lb plates. */
 export function toLiftedWeight(weightKg: number, unitSystem: UnitSystem): number {
-  return roundNumber(fromKilograms(weightKg, unitSystem), unitSystem === 'metric' ? 2 : 1);
+  const weight = fromKilograms(weightKg, unitSystem);
+  const hasTwoDecimals = unitSystem === 'metric' || roundNumber(weight, 2) % 0.25 === 0;
+  return roundNumber(weight, hasTwoDecimals ? 2 : 1);
 }
 
 /** Returns `40 kg`, `11.25 kg` or `25 lb`. */

@@ -130,6 +130,7 @@ it.each([
   [20, 45],
   [5.443, 12],
   [3.992, 8.8],
+  [5.103, 11.25],
   [11.975, 26.4],
   [75.75, 165],
 ])('roundStartingWeight turns %d kg into %d lb', (weightKg, expectedPounds) => {
