@@ -21,7 +21,7 @@ export type TextInputComponent = ComponentType<InputProps>;
 /** A bottom sheet provides its own input component, which moves the sheet above the keyboard. */
 export const TextInputContext = createContext<TextInputComponent>(TextInput);
 
-export interface TextFieldProps extends FieldProps, Omit<InputProps, 'style'> {
+export interface TextFieldProps extends FieldProps, Omit<InputProps, 'style' | 'onFocus'> {
   unit?: string;
 }
 
@@ -36,7 +36,10 @@ export function TextField({ label, hint, error, unit, ...inputProps }: TextField
     style: [styles.input, inputProps.multiline && styles.multiline, { color: colors.text }],
     ...inputProps,
     onFocus: () => setIsFocused(true),
-    onBlur: () => setIsFocused(false),
+    onBlur(event) {
+      setIsFocused(false);
+      inputProps.onBlur?.(event);
+    },
   });
 
   return (

@@ -11,13 +11,11 @@ import {
 import { router } from 'expo-router';
 import Syringe from 'lucide-react-native/icons/syringe';
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
-import { Button, Caption, Card, CardHeader, SPACING } from '../../design/index.ts';
+import { Button, Caption, Card, CardHeader } from '../../design/index.ts';
 import type { SiteMarker } from '../doses/BodyFigure.tsx';
 import { SiteMap } from '../doses/SiteMap.tsx';
 import { useProfile } from '../session/index.ts';
 
-const MIN_PADDED_WIDTH = 360;
 const MAX_DAYS_WITHOUT_YEAR = 180;
 
 function formatLastUse(date: LocalDate, today: LocalDate): string {
@@ -32,7 +30,6 @@ export function SitesCard({
   history: TreatmentHistory;
 }): ReactNode {
   const { enabledSites } = useProfile();
-  const isNarrow = useWindowDimensions().width < MIN_PADDED_WIDTH;
   const lastUseDates = getSiteLastUseDates({ doseLogs, date: today });
   const suggestedSite = suggestInjectionSite({ doseLogs, enabledSites });
 
@@ -66,9 +63,7 @@ export function SitesCard({
         }
       />
       <Caption>Last use of each site, as in a mirror.</Caption>
-      <View style={isNarrow && { marginHorizontal: -SPACING.sm }}>
-        <SiteMap getMarker={getMarker} getCaptions={getCaptions} />
-      </View>
+      <SiteMap getMarker={getMarker} getCaptions={getCaptions} />
     </Card>
   );
 }

@@ -148,7 +148,7 @@ describe('changing the amount', () => {
     for (const text of ['5', '50']) await enterText('Amount (g)', text);
     expect(getNutrientTexts()).toEqual(['6', '70', '', '']);
 
-    await fireEvent(screen.getByLabelText('Amount (g)'), 'endEditing');
+    await fireEvent(screen.getByLabelText('Amount (g)'), 'blur');
     await enterText('Amount (g)', '100');
 
     expect(getNutrientTexts()).toEqual(['12', '140', '', '']);

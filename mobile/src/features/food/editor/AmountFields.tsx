@@ -39,7 +39,7 @@ export function AmountFields({ form, index }: FoodFieldsProps): ReactNode {
         unit={unit}
         placeholder="Optional"
         onChangeText={changeAmount}
-        onEndEditing={commitAmount}
+        onBlur={commitAmount}
       />
     </>
   );
