@@ -1,6 +1,7 @@
-import { expect, type Page } from '@playwright/test';
+import { expect } from '@playwright/test';
 import { runQuery } from '../../server/test/testDatabase.ts';
 import { test } from '../support/fixtures.ts';
+import { completeOnboarding } from '../support/onboardingActions.ts';
 import {
   enterText,
   openApp,
@@ -8,17 +9,6 @@ import {
   selectOption,
   signInByEmail,
 } from '../support/pageActions.ts';
-
-async function completeOnboarding(page: Page): Promise<void> {
-  await selectOption(page, 'Wegovy');
-  await selectOption(page, '0.25 mg');
-  await selectOption(page, new Date().toLocaleDateString('en-US', { weekday: 'long' }));
-  await pressButton(page, 'Continue');
-  for (const stepNumber of [2, 3, 4, 5]) {
-    await page.getByText(`Step ${stepNumber} of 5`).waitFor();
-    await pressButton(page, 'Skip');
-  }
-}
 
 test('a dose logged offline with one tap survives a reload and reaches a second profile', async ({
   browser,

@@ -1,6 +1,10 @@
-import { addDays, getDeviceDate } from '@evenstep/core';
 import type { Page } from '@playwright/test';
-import { enterText, openTab, pressButton, selectOption } from '../../support/pageActions.ts';
+import {
+  chooseEarlierMedication,
+  enterEarlierHistory,
+  joinAfterSixMonths,
+} from '../../support/onboardingActions.ts';
+import { openTab, pressButton, selectOption } from '../../support/pageActions.ts';
 import type { Scene } from '../Scene.ts';
 
 const PRO_TAB = { email: 'pro@example.com', route: '/medication' };
@@ -11,48 +15,6 @@ async function addEarlierDose(page: Page): Promise<void> {
   await pressButton(page, 'I started earlier');
   await pressButton(page, 'Add an earlier dose');
   await selectOption(page, '0.5 mg');
-}
-
-/** Sets the last date field that is named `label`. */
-async function pickDate(page: Page, label: string, date: string): Promise<void> {
-  const fieldName = new RegExp(`^${label}, `);
-  await pressButton(page, fieldName);
-  await page.getByLabel(`${label} picker`).fill(date);
-  await pressButton(page, fieldName);
-}
-
-function getDateWeeksAgo(weekCount: number): string {
-  return addDays(getDeviceDate(new Date()), -7 * weekCount);
-}
-
-async function chooseEarlierMedication(page: Page): Promise<void> {
-  for (const option of ['Zepbound', '5 mg', 'Monday']) await selectOption(page, option);
-  await page.getByRole('switch', { name: 'I started earlier' }).click();
-  await pressButton(page, 'Continue');
-  await pickDate(page, 'Started Zepbound 5 mg on', getDateWeeksAgo(8));
-  await pressButton(page, 'Add an earlier dose');
-  await selectOption(page, '2.5 mg');
-  await pressButton(page, 'I took another medication before');
-  for (const option of ['Ozempic', '1 mg']) await selectOption(page, option);
-}
-
-async function enterEarlierHistory(page: Page): Promise<void> {
-  await chooseEarlierMedication(page);
-  await pressButton(page, 'Add medication');
-  await pickDate(page, 'From', getDateWeeksAgo(26));
-  await enterText(page, /^Start weight/, '240');
-}
-
-async function joinAfterSixMonths(page: Page): Promise<void> {
-  await enterEarlierHistory(page);
-  await pressButton(page, 'Save');
-  await enterText(page, /^Current weight/, '231');
-  await pressButton(page, 'Continue');
-  for (const stepNumber of [3, 4, 5]) {
-    await page.getByText(`Step ${stepNumber} of 5`).waitFor();
-    await pressButton(page, 'Skip');
-  }
-  await openTab(page, 'Medication');
 }
 
 export const SCENES: Scene[] = [
