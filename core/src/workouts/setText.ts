@@ -8,7 +8,7 @@ import {
 } from '../numbers/index.ts';
 import { setLogSchema, type SetLog, type UnitSystem } from '../records/index.ts';
 import { toKilograms } from '../weight/index.ts';
-import { toLiftedWeight } from './workoutLabels.ts';
+import { toLiftedWeight } from './weightRounding.ts';
 
 export interface SetTextFormat {
   unitSystem: UnitSystem;

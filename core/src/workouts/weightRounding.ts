@@ -1,12 +1,18 @@
 import { roundNumber } from '../numbers/index.ts';
 import type { UnitSystem } from '../records/index.ts';
 import { fromKilograms, toKilograms } from '../weight/index.ts';
-import { toLiftedWeight } from './workoutLabels.ts';
 
 const MIN_LOADABLE_POUNDS = 1;
 
 export function roundToStep(value: number, step: number): number {
   return roundNumber(value / step, 0) * step;
+}
+
+/** Converts to the user's unit. Two decimals are kept for the 1.25 kg and 1.25 lb plates. */
+export function toLiftedWeight(weightKg: number, unitSystem: UnitSystem): number {
+  const weight = fromKilograms(weightKg, unitSystem);
+  const hasTwoDecimals = unitSystem === 'metric' || roundNumber(weight, 2) % 0.25 === 0;
+  return roundNumber(weight, hasTwoDecimals ? 2 : 1);
 }
 
 function wasEnteredInPounds(weightKg: number): boolean {

@@ -1,9 +1,10 @@
 import { formatCount, roundNumber } from '../numbers/index.ts';
 import type { PlannedExercise, SetLog, UnitSystem } from '../records/index.ts';
-import { fromKilograms, WEIGHT_UNITS } from '../weight/index.ts';
+import { WEIGHT_UNITS } from '../weight/index.ts';
 import { findExercise } from './exerciseCatalog.ts';
 import type { MuscleGroup } from './exercises/Exercise.ts';
 import { getBaseWeight } from './progressiveOverload.ts';
+import { toLiftedWeight } from './weightRounding.ts';
 
 type RepRange = Pick<PlannedExercise, 'repMin' | 'repMax'>;
 type SetResult = Pick<SetLog, 'reps' | 'weightKg'>;
@@ -27,13 +28,6 @@ export function formatWorkoutTitle(day: number, exercises: { exerciseId: string 
     return (exercise && BODY_REGION_LABELS[exercise.muscleGroup]) ?? [];
   });
   return `${new Set(regions).size === 1 ? regions[0] : 'Full body'} ${DAY_LETTERS[day - 1]}`;
-}
-
-/** Converts to the user's unit. Two decimals are kept for the 1.25 kg and 1.25 lb plates. */
-export function toLiftedWeight(weightKg: number, unitSystem: UnitSystem): number {
-  const weight = fromKilograms(weightKg, unitSystem);
-  const hasTwoDecimals = unitSystem === 'metric' || roundNumber(weight, 2) % 0.25 === 0;
-  return roundNumber(weight, hasTwoDecimals ? 2 : 1);
 }
 
 /** Returns `40 kg`, `11.25 kg` or `25 lb`. */

@@ -9,8 +9,8 @@ import {
   listExerciseTargets,
   roundStartingWeight,
   toKilograms,
-  toLiftedWeight,
 } from '../../index.ts';
+import { toLiftedWeight } from '../weightRounding.ts';
 
 const SQUAT = { sets: 3, repMin: 8, repMax: 10, targetWeightKg: 40, isArmIsolation: false };
 
