@@ -1,4 +1,4 @@
-import { formatCount, roundNumber } from '../numbers/index.ts';
+import { formatCount } from '../numbers/index.ts';
 import type { PlannedExercise, SetLog, UnitSystem } from '../records/index.ts';
 import { WEIGHT_UNITS } from '../weight/index.ts';
 import { findExercise } from './exerciseCatalog.ts';
