@@ -61,8 +61,7 @@ test('a user who joins after six months can start a trial and report the earlier
   const page = await signUpNewUser(browser, stack);
   await joinAfterSixMonths(page);
 
-  for (const name of ['Provider report', 'Start trial', 'Approve', 'Provider report'])
-    await pressButton(page, name);
+  for (const name of [/^Provider report/, 'Start trial', 'Approve']) await pressButton(page, name);
   await selectOption(page, 'Whole treatment');
   await enterText(page, 'Your name', 'Sample Patient');
   await pressButton(page, 'Create PDF');

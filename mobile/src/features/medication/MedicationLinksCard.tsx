@@ -2,15 +2,12 @@ import { findNearestSchedule, formatSchedule, type TreatmentHistory } from '@eve
 import { router } from 'expo-router';
 import Bell from 'lucide-react-native/icons/bell';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import FileText from 'lucide-react-native/icons/file-text';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 import { Card, DividedList, ListRow, SPACING } from '../../design/index.ts';
-import { useIsPro, useProGate } from '../pro/useProGate.ts';
+import { ReportLinkRow } from '../report/ReportLinkRow.tsx';
 
 export function MedicationLinksCard({ history }: { history: TreatmentHistory }): ReactNode {
-  const isPro = useIsPro();
-  const requirePro = useProGate();
   const schedule = findNearestSchedule(history);
   return (
     <Card style={{ paddingVertical: SPACING.sm }}>
@@ -27,12 +24,7 @@ export function MedicationLinksCard({ history }: { history: TreatmentHistory }):
           onPress={() => router.navigate('/treatment')}
         />
         <ListRow Icon={Bell} title="Reminders" onPress={() => router.navigate('/reminders')} />
-        <ListRow
-          Icon={FileText}
-          title="Provider report"
-          value={isPro ? null : 'Pro'}
-          onPress={() => requirePro() && router.navigate('/report')}
-        />
+        <ReportLinkRow />
       </DividedList>
     </Card>
   );

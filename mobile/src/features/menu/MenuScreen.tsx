@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import Bell from 'lucide-react-native/icons/bell';
 import Crown from 'lucide-react-native/icons/crown';
 import Download from 'lucide-react-native/icons/download';
-import FileText from 'lucide-react-native/icons/file-text';
 import Gift from 'lucide-react-native/icons/gift';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import Info from 'lucide-react-native/icons/info';
@@ -13,7 +12,8 @@ import { Button, Column, ListRow } from '../../design/index.ts';
 import { SignOutButton } from '../account/SignOutButton.tsx';
 import { formatSyncSummary } from '../account/syncSummary.ts';
 import { StackScreen } from '../navigation/index.ts';
-import { useIsPro, useProGate } from '../pro/useProGate.ts';
+import { useIsPro } from '../pro/useProGate.ts';
+import { ReportLinkRow } from '../report/ReportLinkRow.tsx';
 import { useAccount, useSyncStatus } from '../session/index.ts';
 import { AiConsentRow } from './AiConsentRow.tsx';
 import { MenuSection } from './MenuSection.tsx';
@@ -29,7 +29,6 @@ function RouteRow({
 export function MenuScreen(): ReactNode {
   const { email } = useAccount();
   const isPro = useIsPro();
-  const requirePro = useProGate();
   const syncSummary = useSyncStatus(formatSyncSummary);
 
   return (
@@ -41,12 +40,7 @@ export function MenuScreen(): ReactNode {
           subtitle={email ?? 'Signed in with Apple'}
           path="/profile"
         />
-        <ListRow
-          Icon={FileText}
-          title="Provider report"
-          value={isPro ? null : 'Pro'}
-          onPress={() => requirePro() && router.navigate('/report')}
-        />
+        <ReportLinkRow />
         <RouteRow
           Icon={Crown}
           title="Subscription"

@@ -1,25 +1,17 @@
 import { router } from 'expo-router';
-import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactNode } from 'react';
-import { Button, Card, ListRow, SPACING } from '../../design/index.ts';
+import { Button, Card, SPACING } from '../../design/index.ts';
 import { MilestonesCard } from '../milestones/MilestonesCard.tsx';
 import { TabScreen } from '../navigation/index.ts';
-import { useIsPro, useProGate } from '../pro/useProGate.ts';
+import { ReportLinkRow } from '../report/ReportLinkRow.tsx';
 import { SymptomPatternsCard } from '../symptoms/SymptomPatternsCard.tsx';
 import { SymptomTimelineCard } from '../symptoms/SymptomTimelineCard.tsx';
 import { WeightProgressCard } from '../weight/WeightProgressCard.tsx';
 
 function ReportLink(): ReactNode {
-  const requirePro = useProGate();
   return (
     <Card style={{ paddingVertical: SPACING.sm }}>
-      <ListRow
-        Icon={FileText}
-        title="Provider report"
-        subtitle="A PDF for your next visit"
-        value={useIsPro() ? null : 'Pro'}
-        onPress={() => requirePro() && router.navigate('/report')}
-      />
+      <ReportLinkRow />
     </Card>
   );
 }

@@ -131,7 +131,7 @@ it('shows neither an estimate nor sites for a tablet', async () => {
 it('opens the paywall from the provider report row for a free user', async () => {
   await renderMedicationTab();
 
-  await pressButton('Provider report, Pro');
+  await pressButton(/^Provider report, .*, Pro$/);
 
   expect(await screen.findByRole('button', { name: /^Restore/ })).toBeVisible();
 });

@@ -14,10 +14,10 @@ describe('the Menu', () => {
     expect(app.listRecords('profile')).toMatchObject([{ unitSystem: 'imperial' }]);
   });
 
-  it('opens the paywall instead of the report for a free user', async () => {
+  it('opens the paywall over the report for a free user', async () => {
     await renderApp({ route: '/menu' });
 
-    await pressButton('Provider report, Pro');
+    await pressButton(/^Provider report, .*, Pro$/);
 
     expect(await screen.findByRole('button', { name: /^Restore/ })).toBeOnTheScreen();
   });
