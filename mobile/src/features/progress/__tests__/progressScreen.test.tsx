@@ -1,5 +1,4 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { router } from 'expo-router';
 import {
   createDoseLog,
   createMilestone,
@@ -112,15 +111,13 @@ it('lists reached milestones with their date, and the others with their requirem
 });
 
 it.each([
-  ['/paywall', /^Provider report/, {}],
-  ['/report', /^Provider report/, { entitlement: PRO_ENTITLEMENT }],
-  ['/about', 'BMI formula and sources', {}],
-])('links to %s', async (expectedRoute, name, account) => {
+  ['Evenstep Pro', /^Provider report/, {}],
+  ['Provider report', /^Provider report/, { entitlement: PRO_ENTITLEMENT }],
+  [/^About/, 'BMI formula and sources', {}],
+])('opens the screen titled %s', async (expectedTitle, name, account) => {
   await renderProgress({}, account);
-  const navigate = jest.spyOn(router, 'navigate').mockImplementationOnce(() => undefined);
 
   await pressButton(name);
 
-  expect(navigate.mock.calls).toEqual([[expectedRoute]]);
-  navigate.mockRestore();
+  expect(await screen.findByRole('heading', { name: expectedTitle })).toBeVisible();
 });
