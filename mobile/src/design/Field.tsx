@@ -57,7 +57,7 @@ export function useInputBoxStyle({
   isActive: boolean;
 }): ViewStyle {
   const colors = useColors();
-  const validBorderColor = isActive ? colors.primary : colors.border;
+  const validBorderColor = isActive ? colors.primary : colors.inputBorder;
   return {
     flexDirection: 'row',
     alignItems: 'center',

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from './tokens.ts';
 import { useColors } from './useColors.ts';
 
-const FADE_HEIGHT = 340;
+const FADE_HEIGHT = 300;
 const OVERSCROLL_HEIGHT = 1000;
 
 interface GradientScreenProps extends PropsWithChildren {

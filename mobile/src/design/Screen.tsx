@@ -36,6 +36,7 @@ export function Screen({
             style={styles.fill}
             contentContainerStyle={{ flexGrow: 1 }}
             {...scrollViewProps}
+            scrollEventThrottle={16}
           >
             <ScrollContent {...contentProps} style={styles.content}>
               {children}

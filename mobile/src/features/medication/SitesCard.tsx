@@ -45,7 +45,7 @@ export function SitesCard({
     const lastUseDate = lastUseDates[site];
     const lastUse = lastUseDate ? formatLastUse(lastUseDate, today) : 'Not used';
     if (!enabledSites.includes(site)) return lastUseDate ? ['Turned off', lastUse] : ['Turned off'];
-    return site === suggestedSite ? ['Up next', lastUse] : [lastUse];
+    return site === suggestedSite ? [lastUse, 'Up next'] : [lastUse];
   }
 
   return (

@@ -146,7 +146,7 @@ describe('the site map', () => {
       records: { doseLog: doseLog.reverse() },
     });
 
-    expect(await screen.findByLabelText('Left belly, Up next, Nov 23')).toBeVisible();
+    expect(await screen.findByLabelText('Left belly, Nov 23, Up next')).toBeVisible();
     expect(screen.getByLabelText('Right arm, Dec 28')).toBeVisible();
   });
 
@@ -158,7 +158,7 @@ describe('the site map', () => {
     await pressButton('Back');
 
     expect(await screen.findByLabelText('Right belly, Turned off')).toBeVisible();
-    expect(screen.getByLabelText('Left thigh, Up next, Not used')).toBeVisible();
+    expect(screen.getByLabelText('Left thigh, Not used, Up next')).toBeVisible();
   });
 
   it('keeps the last site on', async () => {
