@@ -50,7 +50,7 @@ function isSameDose(first: Dose, second: Dose): boolean {
   return first.medicationId === second.medicationId && first.amountMg === second.amountMg;
 }
 
-export interface NextDoseContext extends Treatment {
+interface NextDoseContext extends Treatment {
   enabledSites: readonly InjectionSite[];
   /** The time of every log. */
   doseTimes: readonly TimedDoseLog[];
