@@ -11,6 +11,7 @@ import {
   type RecordFields,
   type RecordType,
 } from '@evenstep/core';
+import { listDoseTimes } from '../../db/doseLogs.ts';
 import { findFirstDoseDate, findFirstWorkoutDate } from '../../db/milestones.ts';
 import { getProfile } from '../../db/profiles.ts';
 import { defineQuery } from '../../db/query.ts';
@@ -69,7 +70,7 @@ const MILESTONE_CHECKS: MilestoneCheck[] = [
     findDates: (database, today) =>
       findStreakMilestoneDates({
         schedules: listRecords(database, 'doseSchedule'),
-        doseLogs: listRecords(database, 'doseLog'),
+        doseLogs: listDoseTimes(database),
         today,
       }),
   },
