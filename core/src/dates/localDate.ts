@@ -48,7 +48,12 @@ export function getWeekday(date: LocalDate): number {
   return getWeekdayOfEpochDay(toEpochDay(date));
 }
 
+/** Returns the epoch day of the Monday on or before `epochDay`. */
+export function getWeekStartDay(epochDay: number): number {
+  return epochDay - ((getWeekdayOfEpochDay(epochDay) + 6) % 7);
+}
+
 /** Returns the Monday on or before `date`. */
 export function getWeekStart(date: LocalDate): LocalDate {
-  return addDays(date, -((getWeekday(date) + 6) % 7));
+  return fromEpochDay(getWeekStartDay(toEpochDay(date)));
 }
