@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import {
+  createEmptyProfileFields,
   deriveRecordId,
-  INJECTION_SITES,
   type RecordFields,
   type RecordOfType,
   type RecordType,
@@ -26,22 +26,7 @@ function defineFactory<Type extends RecordType>(
   };
 }
 
-export const createProfile = defineFactory('profile', {
-  displayName: null,
-  birthYear: null,
-  sex: null,
-  heightCm: null,
-  startWeightKg: null,
-  startWeightDate: null,
-  goalWeightKg: null,
-  unitSystem: 'metric',
-  fitnessLevel: null,
-  equipment: null,
-  location: null,
-  proteinTargetG: null,
-  calorieTargetKcal: null,
-  enabledSites: [...INJECTION_SITES],
-});
+export const createProfile = defineFactory('profile', createEmptyProfileFields('metric'));
 
 export const createMedication = defineFactory('medication', {
   id: MEDICATION_ID,
